@@ -1,0 +1,1 @@
+"""Interfaces to outside services, each with its production implementation."""
