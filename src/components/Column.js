@@ -1,0 +1,13 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/assets/theme";
+
+/** `gap` is a key of `spacing`. `fill` takes the remaining space of the parent. */
+export default function Column({ gap, align, fill, style, ...viewProps }) {
+  const layout = { gap: spacing[gap], alignItems: align };
+  return <View style={[layout, fill && styles.fill, style]} {...viewProps} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,10 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+
+import { colors } from "@/assets/theme";
+
+/** Decorative: the surrounding control or text carries the accessible name. */
+export default function Icon({ name, size = 20, color = "body", style }) {
+  return (
+    <Ionicons name={name} size={size} color={colors[color] ?? color} style={style} aria-hidden />
+  );
+}

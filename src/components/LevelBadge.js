@@ -1,0 +1,8 @@
+import { useTranslation } from "react-i18next";
+
+import Badge from "./Badge";
+
+export default function LevelBadge({ level }) {
+  const { t } = useTranslation();
+  return <Badge label={t(`common.level.${level}`)} icon="ribbon" tone="violet" />;
+}

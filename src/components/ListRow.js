@@ -1,0 +1,67 @@
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "@/assets/theme";
+
+import AppText from "./AppText";
+import Column from "./Column";
+import Icon from "./Icon";
+import IconTile from "./IconTile";
+import Row from "./Row";
+import Touchable from "./Touchable";
+
+export default function ListRow({
+  title,
+  titleAccessory,
+  subtitle,
+  icon,
+  skill,
+  tone,
+  left,
+  right,
+  value,
+  onPress,
+  chevron = Boolean(onPress),
+  destructive = false,
+  style,
+  children,
+  ...containerProps
+}) {
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
+      {left}
+      {icon || skill ? (
+        <IconTile icon={icon} skill={skill} tone={destructive ? "red" : tone} />
+      ) : null}
+      <Column fill>
+        <Row gap="xs">
+          <AppText variant="cardTitle" color={destructive ? "danger" : "text"} style={styles.title}>
+            {title}
+          </AppText>
+          {titleAccessory}
+        </Row>
+        {subtitle ? <AppText variant="meta">{subtitle}</AppText> : null}
+        {children}
+      </Column>
+      {value ? (
+        <AppText color="muted" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {right}
+      {chevron ? <Icon name="chevron-forward" color="muted" /> : null}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+  },
+  title: { flexShrink: 1 },
+  value: { maxWidth: "40%" },
+});

@@ -1,0 +1,8 @@
+import { createContext } from "react";
+
+/** The element that every Screen renders under its header. */
+export const ScreenBannerContext = createContext(null);
+
+export const ConfirmContext = createContext(null);
+
+export const InsideSheetContext = createContext(false);
