@@ -16,7 +16,7 @@ export default class ApiError extends Error {
   }
 
   static createOffline() {
-    return new ApiError({ code: "offline", message: i18n.t("offline.needsInternet") });
+    return new ApiError({ code: "offline", message: i18n.t("common.offline.blocked") });
   }
 
   static createTimeout() {
@@ -38,7 +38,7 @@ export default class ApiError extends Error {
     const { status, data } = error?.response ?? {};
     const apiError = new ApiError({
       code: data?.code ?? "unexpected_error",
-      message: data?.code ? data.message : i18n.t("offline.unexpectedError"),
+      message: data?.code ? data.message : i18n.t("common.error.message"),
       fields: data?.fields ?? {},
       status,
     });

@@ -19,7 +19,7 @@ function writeJson(key, value) {
 export async function restoreStore(tokenStorage) {
   const [token, user, preferences] = await Promise.all([
     // The keystore cannot decrypt a token restored from another phone's backup.
-    tokenStorage.get().catch(() => null),
+    tokenStorage.getToken().catch(() => null),
     readJson(USER_KEY),
     readJson(PREFERENCES_KEY),
   ]);
@@ -31,7 +31,9 @@ export async function restoreStore(tokenStorage) {
 /** Saves every later change of the session and the preferences. Returns the stop function. */
 export function persistStore(tokenStorage) {
   const stopFunctions = [
-    watchStore(selectToken, (token) => (token ? tokenStorage.set(token) : tokenStorage.clear())),
+    watchStore(selectToken, (token) =>
+      token ? tokenStorage.setToken(token) : tokenStorage.clearToken(),
+    ),
     watchStore(selectUser, (user) => writeJson(USER_KEY, user)),
     watchStore(
       (state) => state.preferences,

@@ -1,0 +1,4 @@
+/** @type {Record<string, import("@/features/queue").QueueHandler>} Handlers by queue item type. */
+const queueHandlers = {};
+
+export default queueHandlers;

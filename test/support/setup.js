@@ -1,0 +1,21 @@
+import "react-native-gesture-handler/jestSetup";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
+// Only Metro implements `require.context`.
+jest.mock("@/i18n/stringFiles", () => require("./stringFiles"));
+
+require("@/i18n");
+
+beforeEach(() => AsyncStorage.clear());
