@@ -13,12 +13,17 @@ const getPhotoDirectory = () => new Directory(Paths.document, "photos");
 const getPhotoFile = (photoPath) => new File(getPhotoDirectory(), photoPath);
 
 async function launchPicker(source) {
-  if (source === "camera") {
-    assertGranted(await ImagePicker.requestCameraPermissionsAsync());
-    return ImagePicker.launchCameraAsync();
-  }
   // The system's photo picker needs no permission.
-  return ImagePicker.launchImageLibraryAsync();
+  if (source === "camera") assertGranted(await ImagePicker.requestCameraPermissionsAsync());
+  try {
+    return await (source === "camera"
+      ? ImagePicker.launchCameraAsync()
+      : ImagePicker.launchImageLibraryAsync());
+  } catch (cause) {
+    // Up to Android 9 the camera asks for the storage permission by itself.
+    const isDenied = cause.code === "ERR_USER_REJECTED_PERMISSIONS";
+    throw new DeviceError(isDenied ? "denied" : "unreadable", { cause });
+  }
 }
 
 /** @param {"camera" | "gallery"} source */
@@ -30,8 +35,6 @@ async function pickPhoto(source) {
   const photoPath = `${uuid.v4()}.jpg`;
   getPhotoDirectory().create({ idempotent: true });
   jpeg.move(getPhotoFile(photoPath));
-  // The picker's full-size copy may show an ID card.
-  new File(assets[0].uri).delete();
   return photoPath;
 }
 
