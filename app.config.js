@@ -82,7 +82,11 @@ module.exports = {
       { image: resolveImage("splash-icon"), imageWidth: 140, backgroundColor: BRAND_COLOR },
     ],
     // Firebase's Swift packages are linked with or without its plugins, and need dynamic frameworks.
-    ["expo-build-properties", { ios: { useFrameworks: "dynamic" } }],
+    // SDK 54's precompiled React Native does not build reliably with frameworks.
+    [
+      "expo-build-properties",
+      { ios: { useFrameworks: "dynamic", buildReactNativeFromSource: true } },
+    ],
     resolvePath("config/withLegacyStoragePermission.js"),
     ...firebasePlugins,
   ],
