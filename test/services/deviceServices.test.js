@@ -4,6 +4,7 @@ import { createDeviceServices } from "@/services/deviceServices";
 
 import { createFakeServices } from "../fakes/services";
 
+jest.mock("@react-native-community/datetimepicker", () => () => null);
 jest.mock("@react-native-firebase/app", () => ({ getApps: () => [] }));
 jest.mock("@react-native-firebase/crashlytics", () => ({}));
 jest.mock("expo-file-system", () => ({}));
