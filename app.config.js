@@ -6,7 +6,8 @@ const { version } = require("./package.json");
 // `in` is a Kotlin keyword, so the package cannot start with India's domain.
 const APP_ID = "app.sahul.mobile";
 const BRAND_COLOR = "#D23C0A";
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 const englishStrings = permissionStrings.en.ios;
 
 // Absolute, because dev/ uses this file from a second project root.

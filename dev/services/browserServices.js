@@ -21,7 +21,8 @@ const tokenStorage = {
 function getCurrentFix() {
   const request = new Promise((resolve, reject) => {
     navigator.geolocation.getCurrentPosition(
-      (position) => resolve(toFix(position)),
+      // An emulated position keeps the time at which it was set, and would soon be too old.
+      ({ coords }) => resolve(toFix({ coords, timestamp: Date.now() })),
       (error) => reject(new DeviceError(LOCATION_ERROR_CODES[error.code])),
       { enableHighAccuracy: true, maximumAge: 0 },
     );
