@@ -1,20 +1,20 @@
 // The basemap is pale and low in saturation, so that the pins are the only strong colour on it.
 export const mapColors = {
-  land: "#F1F3EA",
-  urbanArea: "#ECE6DD",
-  urbanEdge: "#E3DACD",
-  water: "#B7DAEE",
-  shore: "#93C2DE",
-  river: "#A3CFE9",
+  land: "#ECF1E3",
+  urbanArea: "#EDE4D7",
+  water: "#A9D3EC",
+  river: "#A9D3EC",
   primaryRoad: "#FFE3A3",
   primaryRoadCasing: "#E5BF73",
   secondaryRoad: "#FFFFFF",
-  secondaryRoadCasing: "#D5D0C4",
+  secondaryRoadCasing: "#C6C2B4",
   railway: "#B4B7BD",
   grid: "#5B6470",
   halo: "#FBFBF7",
+  attributionBackground: "rgba(251, 251, 247, 0.82)",
   location: "#1D4ED8",
-  attributionBackground: "rgba(255, 255, 255, 0.85)",
+  checkInArea: "rgba(210, 60, 10, 0.1)",
+  clusterHalo: "rgba(210, 60, 10, 0.2)",
   shadow: "rgba(26, 29, 38, 0.24)",
 };
 

@@ -1,0 +1,2 @@
+export { default as MarkerMap } from "./components/MarkerMap";
+export { default as PositionPicker } from "./components/PositionPicker";
