@@ -5,6 +5,8 @@ import Toast from "react-native-toast-message";
 import { colors, radius, shadows, spacing } from "@/assets/theme";
 
 import AppText from "./AppText";
+import Button from "./Button";
+import Column from "./Column";
 import IconTile from "./IconTile";
 
 const APPEARANCES = {
@@ -13,16 +15,25 @@ const APPEARANCES = {
   error: { icon: "alert-circle", tone: "red" },
 };
 
-function renderToast({ type, text1, isVisible }) {
-  if (!text1) {
+function renderToast({ type, text1, isVisible, hide, props: { action } }) {
+  if (!isVisible) {
     return null;
   }
+
+  function runAction() {
+    hide();
+    action.onPress();
+  }
+
   return (
-    <View role="status" aria-hidden={!isVisible} style={styles.toast}>
+    <View role="status" style={styles.toast}>
       <IconTile {...APPEARANCES[type]} size={36} round />
-      <AppText variant="bodyStrong" style={styles.message}>
-        {text1}
-      </AppText>
+      <Column fill gap="sm" align="flex-start">
+        <AppText variant="bodyStrong">{text1}</AppText>
+        {action ? (
+          <Button label={action.label} variant="tonal" size="small" onPress={runAction} />
+        ) : null}
+      </Column>
     </View>
   );
 }
@@ -46,5 +57,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
-  message: { flex: 1 },
 });
