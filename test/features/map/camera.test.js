@@ -86,7 +86,7 @@ test("fitting a single point uses the maximum zoom", () => {
 });
 
 test("the viewport cannot leave the basemap's coverage", () => {
-  const camera = clampCamera(createCamera({ lat: 51, lng: 0 }, 2), VIEWPORT);
+  const camera = clampCamera(createCamera({ lat: 51, lng: 0 }, 2), VIEWPORT, MIN_ZOOM);
   const [lng, lat] = createScreenProjection(camera, VIEWPORT).invert([0, 0]);
   expect(camera.zoom).toBe(MIN_ZOOM);
   expect(lng).toBeCloseTo(67);

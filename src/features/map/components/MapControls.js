@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radius } from "@/assets/theme";
 import { mapColors } from "@/assets/theme/mapColors";
 import IconButton from "@/components/IconButton";
-import { MAX_ZOOM, MIN_ZOOM, zoomCamera } from "../lib/camera";
+import { MAX_ZOOM, zoomCamera } from "../lib/camera";
 import { CONTROL_GAP, CONTROL_MARGIN, FOOTER_HEIGHT } from "../lib/overlays";
 
 /** Zoom buttons, and a recentre button above them when `onRecenter` is given. */
@@ -40,7 +40,7 @@ export default function MapControls({ controller, zoom, bottomInset = 0, onRecen
           variant="plain"
           icon="remove"
           label={t("map.zoomOut")}
-          disabled={zoom <= MIN_ZOOM}
+          disabled={zoom <= controller.minZoom}
           onPress={() => changeZoom(-1)}
         />
       </View>

@@ -23,6 +23,8 @@ import SitePin from "./SitePin";
 // Drawn for orientation only; the server measures the check-in distance.
 const CHECK_IN_RADIUS_METERS = 300;
 const INITIAL_ZOOM = 13.6;
+// Further out, the edge of the basemap would push the pin off a site in Kutch or the Nicobars.
+const PICKER_MIN_ZOOM = 9;
 const NEAR_PLACE_METERS = 1000;
 
 // Six decimals are 11 cm on the ground.
@@ -50,6 +52,7 @@ function MeasuredPicker({ viewport, value: { lat, lng }, onChange, readOnly }) {
   const { drawnCamera, liveCamera, controller } = useCamera(
     () => ({ ...projectPosition({ lat, lng }), zoom: INITIAL_ZOOM }),
     viewport,
+    PICKER_MIN_ZOOM,
   );
   const tiles = useTiles(drawnCamera, viewport);
 

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { clampCamera, getScreenPoint, OVERSCAN } from "../lib/camera";
+import { clampCamera, getScreenPoint, MIN_ZOOM, OVERSCAN } from "../lib/camera";
 
 const TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
 
@@ -10,8 +10,10 @@ const TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
  * state and changes only when the map has to be redrawn. The worklets of `controller` run on
  * either thread.
  */
-export default function useCamera(getInitialCamera, viewport) {
-  const [drawnCamera, setDrawnCamera] = useState(() => clampCamera(getInitialCamera(), viewport));
+export default function useCamera(getInitialCamera, viewport, minZoom = MIN_ZOOM) {
+  const [drawnCamera, setDrawnCamera] = useState(() =>
+    clampCamera(getInitialCamera(), viewport, minZoom),
+  );
   const x = useSharedValue(drawnCamera.x);
   const y = useSharedValue(drawnCamera.y);
   const zoom = useSharedValue(drawnCamera.zoom);
@@ -31,7 +33,7 @@ export default function useCamera(getInitialCamera, viewport) {
 
     const setCamera = (camera) => {
       "worklet";
-      const target = clampCamera(camera, viewport);
+      const target = clampCamera(camera, viewport, minZoom);
       targetCamera.set(target);
       x.set(target.x);
       y.set(target.y);
@@ -47,7 +49,7 @@ export default function useCamera(getInitialCamera, viewport) {
     const moveCamera = (camera) => {
       "worklet";
       const current = getCamera();
-      const target = clampCamera(camera, viewport);
+      const target = clampCamera(camera, viewport, minZoom);
       const isZoomingIn = target.zoom > current.zoom;
       const { x: targetX, y: targetY } = isZoomingIn
         ? getScreenPoint(target, current, viewport)
@@ -71,8 +73,8 @@ export default function useCamera(getInitialCamera, viewport) {
       );
     };
 
-    return { getCamera, getTargetCamera, setCamera, redrawMap, moveCamera };
-  }, [x, y, zoom, targetCamera, viewport]);
+    return { minZoom, getCamera, getTargetCamera, setCamera, redrawMap, moveCamera };
+  }, [x, y, zoom, targetCamera, viewport, minZoom]);
 
   // Reanimated finds the shared values that a style depends on in plain objects, not in functions.
   const liveCamera = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);

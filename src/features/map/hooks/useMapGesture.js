@@ -19,7 +19,7 @@ export default function useMapGesture(controller, viewport, { isCenterPinned, on
   const hasPinched = useSharedValue(false);
 
   return useMemo(() => {
-    const { getCamera, setCamera, redrawMap, moveCamera } = controller;
+    const { getCamera, getTargetCamera, setCamera, redrawMap, moveCamera } = controller;
 
     const startGesture = () => {
       "worklet";
@@ -72,7 +72,7 @@ export default function useMapGesture(controller, viewport, { isCenterPinned, on
           : { x: focalX - viewport.width / 2, y: focalY - viewport.height / 2 };
         followGesture(zoomCamera(getCamera(), Math.log2(scaleChange), focus));
       })
-      .onEnd(() => redrawMap(controller.getTargetCamera()));
+      .onEnd(() => redrawMap(getTargetCamera()));
 
     return Gesture.Simultaneous(pan, pinch);
   }, [controller, viewport, isCenterPinned, onPanEnd, lastDrawnCamera, hasPanned, hasPinched]);

@@ -48,9 +48,9 @@ export function getScreenPoint(point, camera, viewport) {
 }
 
 /** Keeps the zoom in range and the viewport inside the area that the basemap covers. */
-export function clampCamera(camera, viewport) {
+export function clampCamera(camera, viewport, minZoom) {
   "worklet";
-  const zoom = clampValue(camera.zoom, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampValue(camera.zoom, minZoom, MAX_ZOOM);
   const marginX = viewport.width / 2 / getWorldSize(zoom);
   const marginY = viewport.height / 2 / getWorldSize(zoom);
   return {

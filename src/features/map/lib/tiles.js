@@ -26,7 +26,7 @@ export function listTiles(camera, viewport) {
 }
 
 function decodeTile({ level, column, row }, key) {
-  // Required here and not imported, so that start-up evaluates none of these 2 MB.
+  // Required here and not imported, so that start-up evaluates none of the tile files.
   const water = JSON.parse(require("@/assets/map/water.json")[key] ?? "{}");
   const land = JSON.parse(require("@/assets/map/land.json")[key] ?? "{}");
   const places = JSON.parse(require("@/assets/map/places.json")[key] ?? "[]");
