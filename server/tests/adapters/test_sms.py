@@ -37,7 +37,7 @@ async def test_posts_the_text_with_credentials_and_dlt_ids(httpserver, kannel_ur
         "X-Kannel-Username": "sahul",
         "X-Kannel-Password": PASSWORD,
         "X-Kannel-From": "SAHULX",
-        "X-Kannel-To": "919876543210",
+        "X-Kannel-To": "+919876543210",
         "X-Kannel-Coding": "0",
         "X-Kannel-Meta-Data": "?smpp?entity_id=1101&template_id=71",
     }
@@ -56,7 +56,7 @@ async def test_sends_hindi_as_ucs2_under_its_own_template(httpserver, kannel_url
 async def test_adds_the_country_code_once(httpserver, kannel_url, phone):
     await send_sms(kannel_url, phone=phone)
 
-    assert httpserver.log[0][0].headers["X-Kannel-To"] == "919123456789"
+    assert httpserver.log[0][0].headers["X-Kannel-To"] == "+919123456789"
 
 
 async def test_refuses_a_language_without_a_template(httpserver, kannel_url):

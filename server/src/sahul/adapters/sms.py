@@ -49,7 +49,8 @@ class KannelSmsSender:
             raise SmsError(f"template_ids has no DLT template id for language {language!r}")
         dlt_ids = {"entity_id": self._entity_id, "template_id": self._template_ids[language]}
         headers = {
-            "X-Kannel-To": f"91{phone.removeprefix('+91')}",
+            # Without the plus sign Kannel marks the number as national.
+            "X-Kannel-To": f"+91{phone.removeprefix('+91')}",
             # Kannel garbles Indic text in the default coding, and still answers 202.
             "X-Kannel-Coding": GSM_7_BIT_CODING if text.isascii() else UCS_2_CODING,
             "X-Kannel-Meta-Data": f"?smpp?{urlencode(dlt_ids)}",
