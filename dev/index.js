@@ -1,18 +1,30 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
-import { Platform } from "react-native";
+import { Platform, TextInput } from "react-native";
 
 import App from "@/App";
 
 import { getDevApiUrl } from "./apiUrl";
 import { createDevServices } from "./services";
+import SignInTools from "./signIn/SignInTools";
 
-if (Platform.OS === "web") require("./browserFonts").loadBrowserFonts();
+if (Platform.OS === "web") {
+  require("./browserFonts").loadBrowserFonts();
+  // The bottom sheet calls this method, which react-native-web has only under its older name.
+  TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+}
 
 const apiUrl = getDevApiUrl();
+// The browser tests and the screenshots hide the tools.
+const hasSignInTools = !globalThis.localStorage?.getItem("sahul.dev.hideTools");
 const services = createDevServices();
 
 registerRootComponent(function DevApp() {
-  return <App apiUrl={apiUrl} services={services} />;
+  return (
+    <>
+      <App apiUrl={apiUrl} services={services} />
+      {hasSignInTools ? <SignInTools /> : null}
+    </>
+  );
 });

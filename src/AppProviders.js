@@ -6,6 +6,7 @@ import queryClient from "@/api/queryClient";
 import store from "@/redux/store";
 import { ServicesProvider } from "@/services/ServicesContext";
 
+import CrashBoundary from "./CrashBoundary";
 import startApp from "./startApp";
 
 /** Renders `children` once the stored session, preferences and query cache are restored. */
@@ -24,7 +25,9 @@ export default function AppProviders({ apiUrl, services, children }) {
   return (
     <ServicesProvider services={services}>
       <StoreProvider store={store}>
-        <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+        <QueryClientProvider client={queryClient}>
+          <CrashBoundary crashReporter={services.crashReporter}>{children}</CrashBoundary>
+        </QueryClientProvider>
       </StoreProvider>
     </ServicesProvider>
   );

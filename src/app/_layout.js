@@ -7,8 +7,10 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { colors } from "@/assets/theme";
 import UiProvider from "@/components/UiProvider";
+import { useUserSync } from "@/features/profile";
 import { SyncBanner, useQueueReplay } from "@/features/queue";
 import useSession from "@/hooks/useSession";
+import { isMemberStage } from "@/navigation/routeAccess";
 import RouteGuard from "@/navigation/RouteGuard";
 import queueHandlers from "@/queueHandlers";
 import SessionEffects from "@/SessionEffects";
@@ -20,6 +22,7 @@ SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
   const { userId, stage } = useSession();
+  useUserSync();
   useQueueReplay(queueHandlers);
   useEffect(() => SplashScreen.hide(), []);
 
@@ -31,7 +34,7 @@ export default function RootLayout() {
           screenOptions={{ headerShown: false, contentStyle: styles.root }}
           screenLayout={(props) => <RouteGuard {...props} />}
         />
-        {(stage === "worker" || stage === "seeker") && <SessionEffects key={userId} />}
+        {isMemberStage(stage) && <SessionEffects key={userId} />}
       </UiProvider>
     </GestureHandlerRootView>
   );

@@ -1,14 +1,6 @@
 // Hermes has no Intl.PluralRules, and i18next reads it during init.
 import "intl-pluralrules";
-import "dayjs/locale/bn";
-import "dayjs/locale/gu";
-import "dayjs/locale/hi";
-import "dayjs/locale/kn";
-import "dayjs/locale/mr";
-import "dayjs/locale/ta";
-import "dayjs/locale/te";
 
-import dayjs from "dayjs";
 import i18n from "i18next";
 import { initReactI18next } from "react-i18next";
 
@@ -31,8 +23,6 @@ const bundledBackend = {
   init() {},
   read: (language, namespace, callback) => callback(null, loadStrings(language)),
 };
-
-i18n.on("languageChanged", (language) => dayjs.locale(language));
 
 i18n
   .use(bundledBackend)

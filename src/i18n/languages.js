@@ -5,14 +5,14 @@ import stringFiles from "./stringFiles";
 export const FALLBACK_LANGUAGE = "en";
 
 const KNOWN_LANGUAGES = [
-  { code: "hi", nativeName: "हिन्दी", englishName: "Hindi", glyph: "अ" },
-  { code: "en", nativeName: "English", englishName: "English", glyph: "A" },
-  { code: "mr", nativeName: "मराठी", englishName: "Marathi", glyph: "म" },
-  { code: "bn", nativeName: "বাংলা", englishName: "Bengali", glyph: "অ" },
-  { code: "ta", nativeName: "தமிழ்", englishName: "Tamil", glyph: "அ" },
-  { code: "te", nativeName: "తెలుగు", englishName: "Telugu", glyph: "అ" },
-  { code: "kn", nativeName: "ಕನ್ನಡ", englishName: "Kannada", glyph: "ಅ" },
-  { code: "gu", nativeName: "ગુજરાતી", englishName: "Gujarati", glyph: "અ" },
+  { code: "hi", nativeName: "हिन्दी", englishName: "Hindi" },
+  { code: "en", nativeName: "English", englishName: "English" },
+  { code: "mr", nativeName: "मराठी", englishName: "Marathi" },
+  { code: "bn", nativeName: "বাংলা", englishName: "Bengali" },
+  { code: "ta", nativeName: "தமிழ்", englishName: "Tamil" },
+  { code: "te", nativeName: "తెలుగు", englishName: "Telugu" },
+  { code: "kn", nativeName: "ಕನ್ನಡ", englishName: "Kannada" },
+  { code: "gu", nativeName: "ગુજરાતી", englishName: "Gujarati" },
 ];
 
 /** The languages that have a directory of strings. */

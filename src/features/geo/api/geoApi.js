@@ -1,0 +1,14 @@
+import client from "@/api/client";
+
+/** @typedef {import("@/api/schema").components["schemas"]} Schemas */
+
+const geoApi = {
+  /** @returns {Promise<Schemas["PinCode"]>} */
+  getPinCode: async (pinCode) => (await client.get(`/pin-codes/${pinCode}`)).data,
+
+  /** @returns {Promise<Schemas["PinCode"]>} */
+  getNearestPinCode: async ({ lat, lng }) =>
+    (await client.get("/pin-codes/nearest", { params: { lat, lng } })).data,
+};
+
+export default geoApi;

@@ -1,0 +1,2 @@
+export { default as PinCodeField } from "./components/PinCodeField";
+export { default as usePinCode } from "./hooks/usePinCode";
