@@ -4,6 +4,8 @@ const BASE_USER = {
   locality: "Pune City",
   lat: 18.5204,
   lng: 73.8567,
+  createdAt: "2026-11-02T04:30:00Z",
+  mutedCategories: [],
   workerProfile: null,
   seekerProfile: null,
 };
@@ -16,6 +18,7 @@ export function buildWorker({ workerProfile, ...overrides } = {}) {
     phone: "9876500001",
     role: "worker",
     name: "Meena Devi",
+    displayName: "Meena Devi",
     workerProfile: {
       skill: "helper",
       experienceYears: 4,
@@ -29,6 +32,7 @@ export function buildWorker({ workerProfile, ...overrides } = {}) {
       level: "worker",
       completedDays: 40,
       available: true,
+      priorityUntil: null,
       ...workerProfile,
     },
     ...overrides,
@@ -43,6 +47,7 @@ export function buildSeeker(overrides = {}) {
     phone: "9876500002",
     role: "seeker",
     name: "Suresh Patil",
+    displayName: "Patil Builders",
     seekerProfile: { orgName: "Patil Builders", seekerRating: 4.6, ratingCount: 12 },
     ...overrides,
   };
@@ -56,6 +61,7 @@ export function buildNewUser(overrides = {}) {
     phone: "9876500003",
     role: null,
     name: null,
+    displayName: null,
     pinCode: null,
     locality: null,
     lat: null,

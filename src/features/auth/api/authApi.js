@@ -5,7 +5,7 @@ import client from "@/api/client";
 const authApi = {
   requestOtp: async (phone) => (await client.post("/auth/otp/request", { phone })).data,
 
-  /** @returns {Promise<{ token: string, user: Schemas["Me"] }>} */
+  /** @returns {Promise<Schemas["SignInResponse"]>} */
   verifyOtp: async ({ phone, code }) =>
     (await client.post("/auth/otp/verify", { phone, code })).data,
 

@@ -1,8 +1,8 @@
 import client from "@/api/client";
 
-/** @typedef {import("@/api/schema").components["schemas"]["Me"]} Me */
+/** @typedef {import("@/api/schema").components["schemas"]["UserResponse"]} User */
 
-/** @type {Record<string, (body?: any) => Promise<Me>>} Every call resolves to the current user. */
+/** @type {Record<string, (body?: any) => Promise<User>>} Every call resolves to the current user. */
 const profileApi = {
   getMe: async () => (await client.get("/me")).data,
 

@@ -14,7 +14,9 @@ export default function IdStatusNotice({ workerProfile, ...noticeProps }) {
     <Notice
       {...ID_STATUS_STYLES[status]}
       title={t(`profile.idStatusTitle.${status}`)}
-      message={reason ?? t(`profile.idStatusMessage.${status}`)}
+      message={
+        reason ? t(`profile.rejectionReason.${reason}`) : t(`profile.idStatusMessage.${status}`)
+      }
       {...noticeProps}
     />
   );
