@@ -1,0 +1,35 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sahul.core.models import Base, UuidPrimaryKey
+
+
+class ApplicationKind(StrEnum):
+    APPLY = auto()
+    PREBOOK = auto()
+
+
+class ApplicationStatus(StrEnum):
+    PENDING = auto()
+    ACCEPTED = auto()
+    REJECTED = auto()
+    WITHDRAWN = auto()
+
+
+class Application(Base):
+    __tablename__ = "applications"
+    __table_args__ = (
+        Index(None, "job_id", "status"),
+        Index(None, "worker_id", "created_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id"))
+    worker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    kind: Mapped[ApplicationKind]
+    status: Mapped[ApplicationStatus]
+    created_at: Mapped[datetime]

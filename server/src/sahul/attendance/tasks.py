@@ -1,0 +1,3 @@
+from sahul.core.scheduler import ScheduledTask
+
+TASKS: list[ScheduledTask] = []

@@ -1,0 +1,62 @@
+from datetime import date, datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sahul.core.models import Base, Cube, UuidPrimaryKey
+from sahul.geo.distance import EARTH_RADIUS_METERS
+from sahul.users.models import Skill
+
+# Cartesian coordinates in meters. `ll_to_earth` is avoided because its dumps do not restore.
+_POSITION_SQL = (
+    f"cube(ARRAY[{EARTH_RADIUS_METERS} * cos(radians(lat)) * cos(radians(lng)), "
+    f"{EARTH_RADIUS_METERS} * cos(radians(lat)) * sin(radians(lng)), "
+    f"{EARTH_RADIUS_METERS} * sin(radians(lat))])"
+)
+
+
+class DurationType(StrEnum):
+    DAILY = auto()
+    WEEKLY = auto()
+    PROJECT = auto()
+
+
+class JobStatus(StrEnum):
+    OPEN = auto()
+    FILLED = auto()
+    CLOSED = auto()
+    CANCELLED = auto()
+
+
+class Job(Base):
+    __tablename__ = "jobs"
+    __table_args__ = (
+        CheckConstraint("booked_count BETWEEN 0 AND slots", name="not_overbooked"),
+        CheckConstraint("start_date <= end_date", name="date_order"),
+        Index(None, "seeker_id", "created_at", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"), index=True)
+    seeker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    role: Mapped[Skill]
+    duration_type: Mapped[DurationType]
+    slots: Mapped[int]
+    booked_count: Mapped[int] = mapped_column(server_default="0")
+    start_date: Mapped[date]
+    end_date: Mapped[date]
+    rate_per_day: Mapped[int]
+    description: Mapped[str]
+    status: Mapped[JobStatus] = mapped_column(server_default=JobStatus.OPEN)
+    featured: Mapped[bool] = mapped_column(server_default="false")
+    featured_until: Mapped[datetime | None]
+    # A copy of the site's position, for the feed's index.
+    lat: Mapped[float]
+    lng: Mapped[float]
+    position: Mapped[Any] = mapped_column(
+        Cube, Computed(_POSITION_SQL, persisted=True), deferred=True
+    )
+    created_at: Mapped[datetime]

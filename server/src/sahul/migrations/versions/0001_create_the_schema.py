@@ -1,0 +1,595 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+from sahul.core.models import Cube
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS cube")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.create_table(
+        "otp_challenges",
+        sa.Column("phone_digest", sa.Text(), nullable=False),
+        sa.Column("code_digest", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "send_times",
+            postgresql.ARRAY(sa.DateTime(timezone=True)),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.Column("wrong_try_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("phone_digest", name=op.f("pk_otp_challenges")),
+    )
+    op.create_table(
+        "rate_limit_windows",
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("action", "subject", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_table(
+        "task_runs",
+        sa.Column("task", sa.Text(), nullable=False),
+        sa.Column("period", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("task", "period", name=op.f("pk_task_runs")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("worker", "seeker", "agent", name="role", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("org_name", sa.Text(), nullable=True),
+        sa.Column(
+            "display_name",
+            sa.Text(),
+            sa.Computed("coalesce(org_name, name)", persisted=True),
+            nullable=True,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "en",
+                "hi",
+                "mr",
+                "bn",
+                "ta",
+                "te",
+                "kn",
+                "gu",
+                name="language",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("pin_code", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column(
+            "push_platform",
+            sa.Enum("android", "ios", name="pushplatform", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "muted_categories", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "jobs",
+                "work",
+                "payments",
+                "chat",
+                "rewards",
+                "support",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("link", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivery_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("delivery_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_delivery_due_at"),
+        "notifications",
+        ["delivery_due_at"],
+        unique=False,
+        postgresql_where=sa.text("delivery_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "seeker_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("seeker_rating", sa.Double(), server_default="0", nullable=False),
+        sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("on_time_percent", sa.Integer(), nullable=True),
+        sa.Column(
+            "pays_on_time",
+            sa.Boolean(),
+            sa.Computed("coalesce(on_time_percent >= 90, false)", persisted=True),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_seeker_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_seeker_profiles")),
+    )
+    op.create_table(
+        "sites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("pin_code", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("is_position_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("progress_pct", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("progress_pct BETWEEN 0 AND 100", name=op.f("ck_sites_progress_pct")),
+        sa.ForeignKeyConstraint(["seeker_id"], ["users.id"], name=op.f("fk_sites_seeker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
+    )
+    op.create_index(
+        op.f("ix_sites_seeker_id_created_at_id"),
+        "sites",
+        ["seeker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "worker_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "skill",
+            sa.Enum(
+                "helper",
+                "karigar",
+                "foreman",
+                "supervisor",
+                name="skill",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("experience_years", sa.Integer(), nullable=False),
+        sa.Column("daily_rate", sa.Integer(), nullable=False),
+        sa.Column("pin_code", sa.Text(), nullable=True),
+        sa.Column("upi_id", sa.Text(), nullable=True),
+        sa.Column(
+            "verification",
+            sa.Enum(
+                "pending", "verified", "rejected", name="verification", native_enum=False, length=32
+            ),
+            server_default="pending",
+            nullable=False,
+        ),
+        sa.Column(
+            "rejection_reason",
+            sa.Enum(
+                "unreadable",
+                "wrong_document",
+                "name_mismatch",
+                "unmasked_aadhaar",
+                name="rejectionreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("id_photo_path", sa.Text(), nullable=True),
+        sa.Column("id_submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("m_rating", sa.Double(), server_default="0", nullable=False),
+        sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "worker", "supervisor", "manager", "ceo", name="level", native_enum=False, length=32
+            ),
+            server_default="worker",
+            nullable=False,
+        ),
+        sa.Column("completed_days", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("available", sa.Boolean(), server_default="true", nullable=False),
+        sa.Column("availability_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_priority", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("priority_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_worker_profiles_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_worker_profiles")),
+    )
+    op.create_index(
+        "ix_worker_profiles_priority",
+        "worker_profiles",
+        ["priority_until"],
+        unique=False,
+        postgresql_where=sa.text("is_priority"),
+    )
+    op.create_index(
+        "ix_worker_profiles_search",
+        "worker_profiles",
+        ["skill", "pin_code", "is_priority", "m_rating", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_worker_profiles_verification_queue",
+        "worker_profiles",
+        ["id_submitted_at"],
+        unique=False,
+        postgresql_where=sa.text("verification = 'pending' AND id_submitted_at IS NOT NULL"),
+    )
+    op.create_table(
+        "jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "helper",
+                "karigar",
+                "foreman",
+                "supervisor",
+                name="skill",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "duration_type",
+            sa.Enum(
+                "daily", "weekly", "project", name="durationtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("booked_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("rate_per_day", sa.Integer(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "filled",
+                "closed",
+                "cancelled",
+                name="jobstatus",
+                native_enum=False,
+                length=32,
+            ),
+            server_default="open",
+            nullable=False,
+        ),
+        sa.Column("featured", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("featured_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "position",
+            Cube(),
+            sa.Computed(
+                "cube(ARRAY[6371000 * cos(radians(lat)) * cos(radians(lng)), 6371000 * cos(radians(lat)) * sin(radians(lng)), 6371000 * sin(radians(lat))])",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("booked_count BETWEEN 0 AND slots", name=op.f("ck_jobs_not_overbooked")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_jobs_date_order")),
+        sa.ForeignKeyConstraint(["seeker_id"], ["users.id"], name=op.f("fk_jobs_seeker_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_jobs_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
+    )
+    op.create_index(
+        op.f("ix_jobs_seeker_id_created_at_id"),
+        "jobs",
+        ["seeker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_jobs_site_id"), "jobs", ["site_id"], unique=False)
+    op.create_table(
+        "teams",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_teams_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_teams")),
+    )
+    op.create_index(op.f("ix_teams_site_id"), "teams", ["site_id"], unique=False)
+    op.create_table(
+        "applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("apply", "prebook", name="applicationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "rejected",
+                "withdrawn",
+                name="applicationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_applications_job_id")),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_applications_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+    )
+    op.create_index(
+        op.f("ix_applications_job_id_status"), "applications", ["job_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_applications_worker_id_created_at_id"),
+        "applications",
+        ["worker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("team_id", sa.Uuid(), nullable=True),
+        sa.Column("is_team_lead", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "upcoming",
+                "active",
+                "completed",
+                "cancelled",
+                name="bookingstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "helper",
+                "karigar",
+                "foreman",
+                "supervisor",
+                name="skill",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rate_per_day", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("present_days", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("half_days", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("paid_amount", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column("pending_amount", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column(
+            "earned_amount",
+            sa.BigInteger(),
+            sa.Computed(
+                "rate_per_day::bigint * (2 * present_days + half_days) / 2", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "amount_due",
+            sa.BigInteger(),
+            sa.Computed(
+                "greatest(rate_per_day::bigint * (2 * present_days + half_days) / 2 - paid_amount, 0)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "advance_amount",
+            sa.BigInteger(),
+            sa.Computed(
+                "greatest(paid_amount - rate_per_day::bigint * (2 * present_days + half_days) / 2, 0)",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("worker_id"), "="),
+            (sa.text("daterange(start_date, end_date, '[]')"), "&&"),
+            where=sa.text("status <> 'cancelled'"),
+            using="gist",
+            name="ex_bookings_no_overlap",
+        ),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_bookings_date_order")),
+        sa.ForeignKeyConstraint(
+            ["application_id"], ["applications.id"], name=op.f("fk_bookings_application_id")
+        ),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_bookings_job_id")),
+        sa.ForeignKeyConstraint(["seeker_id"], ["users.id"], name=op.f("fk_bookings_seeker_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_bookings_site_id")),
+        sa.ForeignKeyConstraint(["team_id"], ["teams.id"], name=op.f("fk_bookings_team_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_bookings_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bookings")),
+        sa.UniqueConstraint("application_id", name=op.f("uq_bookings_application_id")),
+    )
+    op.create_index(
+        "ix_bookings_due",
+        "bookings",
+        ["seeker_id"],
+        unique=False,
+        postgresql_where=sa.text("amount_due > 0"),
+    )
+    op.create_index(op.f("ix_bookings_job_id"), "bookings", ["job_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_seeker_id_end_date"), "bookings", ["seeker_id", "end_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_site_id_end_date"), "bookings", ["site_id", "end_date"], unique=False
+    )
+    op.create_index(op.f("ix_bookings_team_id"), "bookings", ["team_id"], unique=False)
+    op.create_index(
+        op.f("ix_bookings_worker_id_start_date_id"),
+        "bookings",
+        ["worker_id", "start_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "attendance",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "mark",
+            sa.Enum("present", "half", "absent", name="mark", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("marked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_in_lat", sa.Double(), nullable=True),
+        sa.Column("check_in_lng", sa.Double(), nullable=True),
+        sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_attendance_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_attendance_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance")),
+        sa.UniqueConstraint("booking_id", "date", name=op.f("uq_attendance_booking_id_date")),
+    )
+    op.create_index(
+        op.f("ix_attendance_site_id_date"), "attendance", ["site_id", "date"], unique=False
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("app", "upi", "cash", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "created",
+                "pending",
+                "paid",
+                "failed",
+                "refunded",
+                name="paymentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("receipt_no", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_positive_amount")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_payments_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["seeker_id"], ["users.id"], name=op.f("fk_payments_seeker_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_payments_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint("provider_ref", name=op.f("uq_payments_provider_ref")),
+        sa.UniqueConstraint("receipt_no", name=op.f("uq_payments_receipt_no")),
+    )
+    op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
+    op.create_table(
+        "ratings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("from_user_id", sa.Uuid(), nullable=False),
+        sa.Column("to_user_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_ratings_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_user_id"], ["users.id"], name=op.f("fk_ratings_from_user_id")
+        ),
+        sa.ForeignKeyConstraint(["to_user_id"], ["users.id"], name=op.f("fk_ratings_to_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ratings")),
+        sa.UniqueConstraint(
+            "booking_id", "from_user_id", name=op.f("uq_ratings_booking_id_from_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_ratings_from_user_id"), "ratings", ["from_user_id"], unique=False)
+    op.create_index(
+        op.f("ix_ratings_to_user_id_created_at_id"),
+        "ratings",
+        ["to_user_id", "created_at", "id"],
+        unique=False,
+    )

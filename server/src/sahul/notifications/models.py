@@ -1,0 +1,44 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, func, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sahul.core.models import Base
+
+
+class Category(StrEnum):
+    JOBS = auto()
+    WORK = auto()
+    PAYMENTS = auto()
+    CHAT = auto()
+    REWARDS = auto()
+    SUPPORT = auto()
+
+
+class Notification(Base):
+    """Stored as a message key and parameters, and rendered in the recipient's language.
+
+    The actor's name is joined when it is rendered, so deleting an account leaves no name here.
+    """
+
+    __tablename__ = "notifications"
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "id"),
+        Index(None, "delivery_due_at", postgresql_where=text("delivery_due_at IS NOT NULL")),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    actor_id: Mapped[UUID | None] = mapped_column(index=True)
+    category: Mapped[Category]
+    kind: Mapped[str]
+    parameters: Mapped[dict[str, Any]]
+    link: Mapped[str]
+    created_at: Mapped[datetime]
+    read_at: Mapped[datetime | None]
+    # NULL once the notification is delivered.
+    delivery_due_at: Mapped[datetime | None]
+    delivery_attempt_count: Mapped[int] = mapped_column(server_default="0")
