@@ -1,13 +1,12 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderRouter } from "expo-router/testing-library";
 
 import { checkReachability } from "@/api/connectivity";
 import queryClient from "@/api/queryClient";
 import AppProviders from "@/AppProviders";
-import { PREFERENCES_KEY, USER_KEY } from "@/redux/persistence";
 
 import { createFakeServices } from "../fakes/services";
 import { mockApi } from "./mockApi";
+import { storeSession } from "./startSession";
 
 // Sockets are outside the axios adapter. A test of socket behaviour mocks this module itself.
 jest.mock("socket.io-client", () => {
@@ -43,11 +42,7 @@ export default async function renderApp(
   queryClient.clear();
   const api = mockApi({ "GET /me": user, ...routes });
   api.isReachable = isOnline;
-  await AsyncStorage.setItem(PREFERENCES_KEY, JSON.stringify({ language }));
-  if (user) {
-    await AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
-    await services.tokenStorage.setToken(`token-${user.id}`);
-  }
+  await storeSession({ user, language, services });
 
   const view = renderRouter("src/app", {
     initialUrl: url,

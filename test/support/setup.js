@@ -13,6 +13,8 @@ jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock"),
 );
 jest.mock("expo-localization", () => ({ getLocales: jest.fn(() => [{ languageCode: "en" }]) }));
+// Icons would load their font asynchronously, outside act().
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 // Only Metro implements `require.context`.
 jest.mock("@/i18n/stringFiles", () => require("./stringFiles"));
 
