@@ -1,7 +1,12 @@
+import { useWindowDimensions } from "react-native";
+
 import { formatMoney } from "@/utils/money";
 
 import AppText from "./AppText";
 import Column from "./Column";
+
+// At the end of a row, a long caption wraps instead of taking width from the title.
+const TRAILING_CAPTION_WIDTH = 72;
 
 /** An amount with an optional `label` above it and `caption` below it. */
 export default function Amount({
@@ -12,6 +17,8 @@ export default function Amount({
   color,
   align = "flex-end",
 }) {
+  const { fontScale } = useWindowDimensions();
+  const trailingCaptionStyle = { maxWidth: TRAILING_CAPTION_WIDTH * fontScale, textAlign: "right" };
   const detailColor = color === "white" ? "white" : "muted";
   return (
     <Column align={align}>
@@ -24,7 +31,11 @@ export default function Amount({
         {formatMoney(paise)}
       </AppText>
       {caption ? (
-        <AppText variant="meta" color={detailColor}>
+        <AppText
+          style={align === "flex-end" && trailingCaptionStyle}
+          variant="meta"
+          color={detailColor}
+        >
           {caption}
         </AppText>
       ) : null}

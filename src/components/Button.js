@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   large: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
-  small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  small: { minWidth: 72, minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   loading: { opacity: 0.85 },
   label: { flexShrink: 1 },
 });

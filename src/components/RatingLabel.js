@@ -14,6 +14,7 @@ export default function RatingLabel({ rating, count, suffix }) {
   return (
     <Row
       gap="xs"
+      wrap
       accessible
       role="img"
       aria-label={details ? `${spokenValue}, ${details}` : spokenValue}

@@ -18,7 +18,7 @@ export default function SegmentedControl({
   "aria-label": accessibleName = label,
 }) {
   return (
-    <FieldFrame label={label} error={error} style={style}>
+    <FieldFrame label={label} error={error} style={[styles.frame, style]}>
       <View role="tablist" aria-label={accessibleName} style={styles.track}>
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -46,8 +46,10 @@ export default function SegmentedControl({
 }
 
 const styles = StyleSheet.create({
+  frame: { maxWidth: "100%" },
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     paddingHorizontal: spacing.xs,
     borderRadius: radius.button,
     backgroundColor: colors.divider,

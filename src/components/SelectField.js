@@ -1,12 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import Button from "./Button";
 import Chip from "./Chip";
 import OptionGroup from "./OptionGroup";
 import PickerField from "./PickerField";
 import Sheet from "./Sheet";
+
+// Leaves the rest of a header to its title.
+const COMPACT_WIDTH_RATIO = 0.42;
 
 /** Opens `options` in a sheet. `compact` shows a chip, for a header; `label` then only titles the sheet. */
 export default function SelectField({
@@ -22,6 +25,7 @@ export default function SelectField({
   ...fieldProps
 }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
   const placeholderText = placeholder ?? t("common.choose");
@@ -45,7 +49,7 @@ export default function SelectField({
           icon={icon}
           trailingIcon="chevron-down"
           onPress={() => setIsOpen(true)}
-          style={styles.chip}
+          style={[styles.chip, { maxWidth: width * COMPACT_WIDTH_RATIO }]}
         />
       ) : (
         <PickerField

@@ -18,6 +18,8 @@ function Backdrop(props) {
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, styles.backdrop]}
+      opacity={1}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
@@ -119,6 +121,7 @@ export default function Sheet({ visible, ...sheetProps }) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

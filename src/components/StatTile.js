@@ -11,7 +11,7 @@ export default function StatTile({ icon, tone, value, label, onPress, style }) {
   return (
     <Card gap="xs" onPress={onPress} accessible style={[styles.tile, style]}>
       {icon ? <IconTile icon={icon} tone={tone} size={36} /> : null}
-      <Column>
+      <Column style={styles.text}>
         <AppText variant="heading" align="center">
           {value}
         </AppText>
@@ -30,4 +30,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.md,
   },
+  text: { alignSelf: "stretch" },
 });

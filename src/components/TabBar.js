@@ -1,19 +1,19 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, StyleSheet, View, useWindowDimensions } from "react-native";
 
-import { colors, radius, spacing } from "@/assets/theme";
+import { colors, radius, sizes, spacing } from "@/assets/theme";
 
 import AppText from "./AppText";
 import CountBadge from "./CountBadge";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-const PILL_WIDTH = 56;
+const PILL_WIDTH = 52;
 const PILL_HEIGHT = 32;
 const PILL_SPRING = { damping: 20, stiffness: 220, mass: 0.8, useNativeDriver: true };
 
-function Tab({ options, isFocused, onPress }) {
+function Tab({ options, isFocused, isLabelVisible, onPress, onLayout }) {
   const { t } = useTranslation();
   const { title, tabBarIconName, tabBarBadge } = options;
   const color = isFocused ? "primaryText" : "muted";
@@ -26,6 +26,7 @@ function Tab({ options, isFocused, onPress }) {
         tabBarBadge ? t("common.labelWithNew", { label: title, total: tabBarBadge }) : title
       }
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.tab}
     >
       <View style={styles.icon}>
@@ -36,23 +37,30 @@ function Tab({ options, isFocused, onPress }) {
         />
         <CountBadge count={tabBarBadge} style={styles.badge} />
       </View>
-      <AppText
-        variant="badge"
-        color={color}
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1}
-        style={!isFocused && styles.inactiveLabel}
-      >
-        {title}
-      </AppText>
+      {isLabelVisible ? (
+        <AppText
+          variant="badge"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          style={styles.label}
+        >
+          {title}
+        </AppText>
+      ) : null}
     </Touchable>
   );
 }
 
-/** Reads the screen options `title`, `tabBarIconName` and `tabBarBadge`. */
+/**
+ * Reads the screen options `title`, `tabBarIconName` and `tabBarBadge`.
+ * When the labels do not all fit, only the focused tab shows its label.
+ */
 export default function TabBar({ state, descriptors, navigation, insets }) {
-  const tabWidth = useWindowDimensions().width / state.routes.length;
+  const { i18n } = useTranslation();
+  const barWidth = useWindowDimensions().width;
+  const [overflowingLanguage, setOverflowingLanguage] = useState(null);
+  const [pillOffsets, setPillOffsets] = useState({});
   const pillIndex = useRef(new Animated.Value(state.index)).current;
 
   useEffect(() => {
@@ -66,18 +74,28 @@ export default function TabBar({ state, descriptors, navigation, insets }) {
     }
   }
 
-  const translateX = pillIndex.interpolate({ inputRange: [0, 1], outputRange: [0, tabWidth] });
+  function measureTab(route, { x, width }) {
+    if (x + width > barWidth + 1) {
+      setOverflowingLanguage(i18n.language);
+    }
+    setPillOffsets((offsets) => ({ ...offsets, [route.key]: x + (width - PILL_WIDTH) / 2 }));
+  }
+
+  const outputRange = state.routes.map((route) => pillOffsets[route.key]);
+  const translateX = outputRange.includes(undefined)
+    ? null
+    : pillIndex.interpolate({ inputRange: outputRange.map((_, index) => index), outputRange });
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <Animated.View
-        style={[styles.pill, { left: (tabWidth - PILL_WIDTH) / 2, transform: [{ translateX }] }]}
-      />
+      {translateX ? <Animated.View style={[styles.pill, { transform: [{ translateX }] }]} /> : null}
       {state.routes.map((route, index) => (
         <Tab
           key={route.key}
           options={descriptors[route.key].options}
           isFocused={index === state.index}
+          isLabelVisible={index === state.index || overflowingLanguage !== i18n.language}
+          onLayout={(event) => measureTab(route, event.nativeEvent.layout)}
           onPress={() => selectTab(route, index === state.index)}
         />
       ))}
@@ -95,13 +113,27 @@ const styles = StyleSheet.create({
   pill: {
     position: "absolute",
     top: spacing.sm,
+    left: 0,
     width: PILL_WIDTH,
     height: PILL_HEIGHT,
     borderRadius: radius.pill,
     backgroundColor: colors.primaryTab,
   },
-  tab: { flex: 1, alignItems: "center", gap: spacing.xxs, paddingVertical: spacing.sm },
-  icon: { width: PILL_WIDTH, height: PILL_HEIGHT, alignItems: "center", justifyContent: "center" },
-  badge: { position: "absolute", top: -spacing.xs, left: PILL_WIDTH / 2 + spacing.xs },
-  inactiveLabel: { fontWeight: "500" },
+  // A tab is sized by its label, so that a long Tamil word takes room from shorter ones.
+  tab: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xxs,
+    alignItems: "center",
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
+  icon: {
+    width: sizes.touchTarget - spacing.xs,
+    height: PILL_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  badge: { position: "absolute", top: -spacing.xs, left: "55%" },
+  label: { fontWeight: "600" },
 });

@@ -1,11 +1,16 @@
 import { Children, useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { spacing } from "@/assets/theme";
 
+// Words in these languages are much wider than in English or Hindi.
+const WORD_WIDTH_RATIOS = { ta: 1.5, kn: 1.25, te: 1.2 };
+
 /**
  * Lays out equal tiles in `columns` columns, or in two when a tile would be narrower than
- * `minTileWidth` at the current font scale. The tiles of the last row share its width.
+ * `minTileWidth` in the current language and font scale.
+ * The tiles of the last row share its width.
  */
 export default function TileGrid({
   columns = 3,
@@ -15,10 +20,12 @@ export default function TileGrid({
   children,
   ...viewProps
 }) {
+  const { i18n } = useTranslation();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * spacing.gutter);
   const tileWidth = (width - spacing[gap] * (columns - 1)) / columns;
-  const columnCount = tileWidth >= minTileWidth * fontScale ? columns : Math.min(columns, 2);
+  const requiredWidth = minTileWidth * fontScale * (WORD_WIDTH_RATIOS[i18n.language] ?? 1);
+  const columnCount = tileWidth >= requiredWidth ? columns : Math.min(columns, 2);
   // Just over 1 / (columnCount + 1) of a row, so that exactly `columnCount` tiles fit and then grow.
   const flexBasis = `${100 / (columnCount + 1) + 0.1}%`;
 

@@ -26,10 +26,12 @@ function renderToast({ type, text1, isVisible, hide, props: { action } }) {
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <View role="status" style={[styles.toast, !action && styles.passive]}>
       <IconTile {...APPEARANCES[type]} size={36} round />
       <Column fill gap="sm" align="flex-start">
-        <AppText variant="bodyStrong">{text1}</AppText>
+        <AppText variant="bodyStrong" color="white">
+          {text1}
+        </AppText>
         {action ? (
           <Button label={action.label} variant="tonal" size="small" onPress={runAction} />
         ) : null}
@@ -55,6 +57,8 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.gutter,
     padding: spacing.md,
     borderRadius: radius.card,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.offline,
   },
+  // The toast covers the header, whose buttons must stay usable.
+  passive: { pointerEvents: "none" },
 });
