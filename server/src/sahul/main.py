@@ -33,7 +33,7 @@ class ProductionSettings(Settings):
     sms_template_ids: dict[Language, str]
 
     push_url: str | None = None
-    push_ios_bundle_id: str = "in.sahul.app"
+    push_ios_bundle_id: str = "app.sahul.mobile"
 
     payment_service_url: str | None = None
     payment_service_key: SecretStr = SecretStr("")
