@@ -96,6 +96,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
     )
     op.create_table(
+        "follows",
+        sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["seeker_id"], ["users.id"], name=op.f("fk_follows_seeker_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_follows_worker_id")),
+        sa.PrimaryKeyConstraint("seeker_id", "worker_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_worker_id"), "follows", ["worker_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -338,6 +348,26 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_jobs_site_id"), "jobs", ["site_id"], unique=False)
+    op.create_table(
+        "progress_updates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("pct", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("pct BETWEEN 0 AND 100", name=op.f("ck_progress_updates_pct")),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_progress_updates_site_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_progress_updates")),
+    )
+    op.create_index(
+        op.f("ix_progress_updates_site_id_sequence_number"),
+        "progress_updates",
+        ["site_id", "sequence_number"],
+        unique=False,
+    )
     op.create_table(
         "teams",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -591,5 +621,24 @@ def upgrade() -> None:
         op.f("ix_ratings_to_user_id_created_at_id"),
         "ratings",
         ["to_user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "reassignments",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("from_site_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_reassignments_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_site_id"], ["sites.id"], name=op.f("fk_reassignments_from_site_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", "effective_date", name=op.f("pk_reassignments")),
+    )
+    op.create_index(
+        op.f("ix_reassignments_from_site_id_effective_date"),
+        "reassignments",
+        ["from_site_id", "effective_date"],
         unique=False,
     )
