@@ -1,3 +1,4 @@
 from sahul.core.scheduler import ScheduledTask
+from sahul.support.mail import request_ticket_mails
 
-TASKS: list[ScheduledTask] = []
+TASKS = [ScheduledTask(request_ticket_mails)]

@@ -642,3 +642,108 @@ def upgrade() -> None:
         ["from_site_id", "effective_date"],
         unique=False,
     )
+    op.create_table(
+        "tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "question", "dispute", "redeem", name="ticketkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "answered", "closed", name="ticketstatus", native_enum=False, length=32
+            ),
+            server_default="open",
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=True),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "attendance_wrong",
+                "payment_wrong",
+                "booking_wrong",
+                "cash_not_received",
+                "cash_unconfirmed",
+                "seeker_deleted",
+                name="disputereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_automatic", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(kind = 'dispute') = (booking_id IS NOT NULL)", name=op.f("ck_tickets_dispute_booking")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_tickets_booking_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_tickets_payment_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
+    )
+    op.create_index(
+        op.f("ix_tickets_kind_status_updated_at_id"),
+        "tickets",
+        ["kind", "status", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_tickets_mail_due_at"),
+        "tickets",
+        ["mail_due_at"],
+        unique=False,
+        postgresql_where=sa.text("mail_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tickets_user_id_updated_at_id"),
+        "tickets",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_tickets_automatic_dispute",
+        "tickets",
+        ["booking_id", "user_id", "reason", "payment_id", "date"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("is_automatic"),
+    )
+    op.create_table(
+        "ticket_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("is_from_agent", sa.Boolean(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_ticket_messages_sender_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_ticket_messages_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ticket_messages")),
+    )
+    op.create_index(
+        op.f("ix_ticket_messages_ticket_id_sequence"),
+        "ticket_messages",
+        ["ticket_id", "sequence"],
+        unique=False,
+    )

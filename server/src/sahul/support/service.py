@@ -1,0 +1,179 @@
+"""Tickets and their conversations."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select, update
+
+from sahul.bookings.access import get_booking
+from sahul.core.context import Context
+from sahul.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from sahul.core.rate_limits import consume_rate_limit
+from sahul.notifications.models import Category
+from sahul.notifications.service import notify_users
+from sahul.payments.models import Payment
+from sahul.support.mail import get_mail_due_time, request_ticket_mails
+from sahul.support.models import DisputeReason, Ticket, TicketKind, TicketMessage, TicketStatus
+from sahul.support.schemas import TicketMessageRequest, TicketRequest
+from sahul.users.models import Role, User
+from sahul.users.service import lock_user
+
+
+async def lock_ticket(
+    context: Context, ticket_id: UUID, *conditions: ColumnElement[bool]
+) -> Ticket:
+    ticket = await context.session.scalar(
+        select(Ticket).where(Ticket.id == ticket_id, *conditions).with_for_update(key_share=True)
+    )
+    if ticket is None:
+        raise NotFoundError
+    return ticket
+
+
+def set_ticket_status(context: Context, ticket: Ticket, status: TicketStatus) -> None:
+    # A second message from the user must not move a waiting ticket to the back of the queue.
+    if not ticket.status == status == TicketStatus.OPEN:
+        ticket.updated_at = context.now
+    ticket.status = status
+    context.publish_change([ticket.user_id], "tickets")
+
+
+async def _attach_disputed_record(context: Context, ticket: Ticket, request: TicketRequest) -> None:
+    booking_id = request.booking_id
+    if request.payment_id:
+        payment = await context.session.get(Payment, request.payment_id)
+        if payment is None or booking_id not in (None, payment.booking_id):
+            raise NotFoundError
+        booking_id = payment.booking_id
+    if booking_id is None:
+        raise InvalidInputError("field_required", field="bookingId")
+
+    booking = await get_booking(context, ticket.user_id, booking_id)
+    if request.date and not booking.start_date <= request.date <= booking.end_date:
+        raise InvalidInputError("dispute_date_outside_booking", field="date")
+
+    ticket.kind = TicketKind.DISPUTE
+    ticket.booking_id, ticket.payment_id, ticket.date = booking.id, request.payment_id, request.date
+    if request.payment_id:
+        ticket.reason = DisputeReason.PAYMENT_WRONG
+    elif request.date:
+        ticket.reason = DisputeReason.ATTENDANCE_WRONG
+    else:
+        ticket.reason = DisputeReason.BOOKING_WRONG
+
+
+async def _check_can_redeem(context: Context, user: User) -> None:
+    if user.role != Role.WORKER:
+        raise ForbiddenError("wrong_role")
+    has_open_request = exists().where(
+        Ticket.user_id == user.id,
+        Ticket.kind == TicketKind.REDEEM,
+        Ticket.status != TicketStatus.CLOSED,
+    )
+    if await context.session.scalar(select(has_open_request)):
+        raise ConflictError("redeem_already_requested")
+
+
+async def create_ticket(context: Context, user_id: UUID, request: TicketRequest) -> None:
+    user = await lock_user(context, user_id)
+    if existing_ticket := await context.session.get(Ticket, request.id):
+        if existing_ticket.user_id != user_id:
+            raise ConflictError("ticket_id_taken")
+        return
+
+    ticket = Ticket(
+        id=request.id,
+        user_id=user_id,
+        kind=request.kind,
+        subject=request.subject or None,
+        body=request.body or None,
+        created_at=context.now,
+        updated_at=context.now,
+        mail_due_at=get_mail_due_time(context),
+    )
+    if request.kind == TicketKind.REDEEM:
+        await _check_can_redeem(context, user)
+    elif not request.body:
+        raise InvalidInputError("field_required", field="body")
+    elif request.kind == TicketKind.DISPUTE or request.booking_id or request.payment_id:
+        await _attach_disputed_record(context, ticket, request)
+
+    await consume_rate_limit(context, "ticket", user_id)
+    context.session.add(ticket)
+    await request_ticket_mails(context)
+
+
+async def _store_message(
+    context: Context, ticket: Ticket, sender_id: UUID, request: TicketMessageRequest
+) -> tuple[TicketMessage, bool]:
+    """Return the message, and whether it is new; a retry finds the one already stored."""
+    if message := await context.session.get(TicketMessage, request.id):
+        if (message.ticket_id, message.sender_id) != (ticket.id, sender_id):
+            raise ConflictError("ticket_id_taken")
+        return message, False
+    message = TicketMessage(
+        id=request.id,
+        ticket_id=ticket.id,
+        sender_id=sender_id,
+        is_from_agent=sender_id != ticket.user_id,
+        body=request.body,
+        created_at=context.now,
+    )
+    context.session.add(message)
+    return message, True
+
+
+async def add_user_message(
+    context: Context, user_id: UUID, ticket_id: UUID, request: TicketMessageRequest
+) -> TicketMessage:
+    """Return the ticket to the agents' queue, also when it was closed."""
+    await lock_user(context, user_id)
+    ticket = await lock_ticket(context, ticket_id, Ticket.user_id == user_id)
+    message, is_new = await _store_message(context, ticket, user_id, request)
+    if is_new:
+        await consume_rate_limit(context, "message", user_id)
+        set_ticket_status(context, ticket, TicketStatus.OPEN)
+    return message
+
+
+async def add_agent_reply(
+    context: Context,
+    agent_id: UUID,
+    ticket: Ticket,
+    request: TicketMessageRequest,
+    status: TicketStatus,
+) -> None:
+    """The caller must hold the lock of `ticket`."""
+    _, is_new = await _store_message(context, ticket, agent_id, request)
+    if is_new:
+        set_ticket_status(context, ticket, status)
+        await notify_users(
+            context,
+            [ticket.user_id],
+            Category.SUPPORT,
+            "ticket_answered",
+            link=f"/support/{ticket.id}",
+        )
+
+
+async def close_ticket(context: Context, user_id: UUID, ticket_id: UUID) -> None:
+    ticket = await lock_ticket(context, ticket_id, Ticket.user_id == user_id)
+    set_ticket_status(context, ticket, TicketStatus.CLOSED)
+
+
+async def erase_user_data(context: Context, user_id: UUID) -> None:
+    """Erase the text of the user's tickets, with the replies, which may quote it.
+
+    A dispute stays open because it also concerns the other side of the booking.
+    """
+    is_own = Ticket.user_id == user_id
+    await context.session.execute(update(Ticket).where(is_own).values(subject=None, body=None))
+    await context.session.execute(
+        update(Ticket)
+        .where(is_own, Ticket.kind != TicketKind.DISPUTE)
+        .values(status=TicketStatus.CLOSED, mail_due_at=None)
+    )
+    await context.session.execute(
+        update(TicketMessage)
+        .where(TicketMessage.ticket_id.in_(select(Ticket.id).where(is_own)))
+        .values(body=None)
+    )
