@@ -20,6 +20,9 @@ class BookingStatus(StrEnum):
     CANCELLED = auto()
 
 
+UNFINISHED_STATUSES = (BookingStatus.UPCOMING, BookingStatus.ACTIVE)
+
+
 class Booking(Base):
     __tablename__ = "bookings"
     __table_args__ = (
@@ -31,7 +34,10 @@ class Booking(Base):
         ),
         CheckConstraint("start_date <= end_date", name="date_order"),
         Index(None, "worker_id", "start_date", "id"),
+        Index(None, "seeker_id", "start_date", "id"),
         Index(None, "seeker_id", "end_date"),
+        Index(None, "status", "start_date"),
+        Index(None, "status", "end_date"),
         Index(None, "site_id", "end_date"),
         Index("ix_bookings_due", "seeker_id", postgresql_where=text("amount_due > 0")),
     )

@@ -1,3 +1,30 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from sahul.auth.dependencies import CurrentMember
+from sahul.bookings import queries
+from sahul.bookings.schemas import BookingDetail, BookingPeriod, BookingSummary
+from sahul.core.dependencies import PathId, RequestContext, RequestPage
+from sahul.core.schemas import Page
 
 router = APIRouter(tags=["bookings"])
+
+
+@router.get("/bookings")
+async def list_bookings(
+    context: RequestContext,
+    user: CurrentMember,
+    page: RequestPage,
+    period: BookingPeriod | None = None,
+    job_id: Annotated[UUID | None, Query(alias="jobId")] = None,
+) -> Page[BookingSummary]:
+    return await queries.list_bookings(context, user, page, period, job_id)
+
+
+@router.get("/bookings/{id}")
+async def get_booking(
+    context: RequestContext, user: CurrentMember, booking_id: PathId
+) -> BookingDetail:
+    return await queries.get_booking_detail(context, user.id, booking_id)

@@ -519,7 +519,19 @@ def upgrade() -> None:
         op.f("ix_bookings_seeker_id_end_date"), "bookings", ["seeker_id", "end_date"], unique=False
     )
     op.create_index(
+        op.f("ix_bookings_seeker_id_start_date_id"),
+        "bookings",
+        ["seeker_id", "start_date", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_bookings_site_id_end_date"), "bookings", ["site_id", "end_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_status_end_date"), "bookings", ["status", "end_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_bookings_status_start_date"), "bookings", ["status", "start_date"], unique=False
     )
     op.create_index(op.f("ix_bookings_team_id"), "bookings", ["team_id"], unique=False)
     op.create_index(
