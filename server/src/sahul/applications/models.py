@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sahul.core.models import Base, UuidPrimaryKey
@@ -25,6 +25,13 @@ class Application(Base):
     __table_args__ = (
         Index(None, "job_id", "status"),
         Index(None, "worker_id", "created_at", "id"),
+        Index(
+            "uq_applications_pending",
+            "worker_id",
+            "job_id",
+            unique=True,
+            postgresql_where=text("status = 'pending'"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sahul.core.models import Base, Cube, UuidPrimaryKey
@@ -31,12 +31,28 @@ class JobStatus(StrEnum):
     CANCELLED = auto()
 
 
+# A live job can still be edited, closed or cancelled, and keeps its pending applications.
+LIVE_STATUSES = (JobStatus.OPEN, JobStatus.FILLED)
+
+
+def _define_position_index(name: str, predicate: str, *columns: str) -> Index:
+    return Index(
+        name, "position", *columns, postgresql_using="gist", postgresql_where=text(predicate)
+    )
+
+
 class Job(Base):
     __tablename__ = "jobs"
     __table_args__ = (
         CheckConstraint("booked_count BETWEEN 0 AND slots", name="not_overbooked"),
         CheckConstraint("start_date <= end_date", name="date_order"),
         Index(None, "seeker_id", "created_at", "id"),
+        Index(None, "seeker_id", "status", "created_at", "id"),
+        Index("ix_jobs_live", "end_date", postgresql_where=text("status IN ('open', 'filled')")),
+        Index("ix_jobs_alert_pending", "created_at", postgresql_where=text("is_alert_pending")),
+        _define_position_index("ix_jobs_feed_featured", "status = 'open' AND featured"),
+        _define_position_index("ix_jobs_feed_regular", "status = 'open' AND NOT featured"),
+        _define_position_index("ix_jobs_booked", "booked_count > 0", "end_date"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -51,6 +67,10 @@ class Job(Base):
     rate_per_day: Mapped[int]
     description: Mapped[str]
     status: Mapped[JobStatus] = mapped_column(server_default=JobStatus.OPEN)
+    # Incremented by each edit that a worker must see before being booked.
+    terms_version: Mapped[int] = mapped_column(server_default="1")
+    # True from the post until the alerts of nearby workers are stored.
+    is_alert_pending: Mapped[bool] = mapped_column(server_default="false")
     featured: Mapped[bool] = mapped_column(server_default="false")
     featured_until: Mapped[datetime | None]
     # A copy of the site's position, for the feed's index.
@@ -60,3 +80,21 @@ class Job(Base):
         Cube, Computed(_POSITION_SQL, persisted=True), deferred=True
     )
     created_at: Mapped[datetime]
+
+
+class Invitation(Base):
+    __tablename__ = "invitations"
+
+    job_id: Mapped[UUID] = mapped_column(ForeignKey("jobs.id"), primary_key=True)
+    worker_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    created_at: Mapped[datetime]
+
+
+class ReferenceRate(Base):
+    """An agent's update of a skill's fair-wage reference, which replaces the bundled default."""
+
+    __tablename__ = "reference_rates"
+
+    skill: Mapped[Skill] = mapped_column(primary_key=True)
+    rate_per_day: Mapped[int]
+    effective_date: Mapped[date]

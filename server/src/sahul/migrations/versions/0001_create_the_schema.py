@@ -37,6 +37,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("action", "subject", name=op.f("pk_rate_limit_windows")),
     )
     op.create_table(
+        "reference_rates",
+        sa.Column(
+            "skill",
+            sa.Enum(
+                "helper",
+                "karigar",
+                "foreman",
+                "supervisor",
+                name="skill",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rate_per_day", sa.Integer(), nullable=False),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("skill", name=op.f("pk_reference_rates")),
+    )
+    op.create_table(
         "task_runs",
         sa.Column("task", sa.Text(), nullable=False),
         sa.Column("period", sa.DateTime(timezone=True), nullable=False),
@@ -321,6 +340,8 @@ def upgrade() -> None:
             server_default="open",
             nullable=False,
         ),
+        sa.Column("terms_version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("is_alert_pending", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("featured", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("featured_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("lat", sa.Double(), nullable=False),
@@ -342,9 +363,53 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
     )
     op.create_index(
+        "ix_jobs_alert_pending",
+        "jobs",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_alert_pending"),
+    )
+    op.create_index(
+        "ix_jobs_booked",
+        "jobs",
+        ["position", "end_date"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("booked_count > 0"),
+    )
+    op.create_index(
+        "ix_jobs_feed_featured",
+        "jobs",
+        ["position"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'open' AND featured"),
+    )
+    op.create_index(
+        "ix_jobs_feed_regular",
+        "jobs",
+        ["position"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'open' AND NOT featured"),
+    )
+    op.create_index(
+        "ix_jobs_live",
+        "jobs",
+        ["end_date"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'filled')"),
+    )
+    op.create_index(
         op.f("ix_jobs_seeker_id_created_at_id"),
         "jobs",
         ["seeker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_jobs_seeker_id_status_created_at_id"),
+        "jobs",
+        ["seeker_id", "status", "created_at", "id"],
         unique=False,
     )
     op.create_index(op.f("ix_jobs_site_id"), "jobs", ["site_id"], unique=False)
@@ -416,6 +481,22 @@ def upgrade() -> None:
         "applications",
         ["worker_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "uq_applications_pending",
+        "applications",
+        ["worker_id", "job_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_invitations_job_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_invitations_worker_id")),
+        sa.PrimaryKeyConstraint("job_id", "worker_id", name=op.f("pk_invitations")),
     )
     op.create_table(
         "bookings",
