@@ -1,3 +1,1 @@
-const config = require("../app.config");
-
-module.exports = config;
+module.exports = require("../app.config");

@@ -6,16 +6,16 @@ const fontFiles = require.context(
   /\/(roboto-latin(-ext)?|noto-sans-([a-z]+)-\3)-[4-9]00-normal\.woff2$/,
 );
 
-const DANDAS_AND_JOINERS = "U+0964-0965,U+200C-200D";
+const JOINERS = "U+200C-200D";
 const UNICODE_RANGES = {
   latin: "U+0000-00FF,U+2000-206F,U+2212",
   "latin-ext": "U+0100-017F,U+20A0-20C0",
-  devanagari: `U+0900-097F,${DANDAS_AND_JOINERS}`,
-  bengali: `U+0980-09FF,${DANDAS_AND_JOINERS}`,
-  gujarati: `U+0A80-0AFF,${DANDAS_AND_JOINERS}`,
-  tamil: `U+0B80-0BFF,${DANDAS_AND_JOINERS}`,
-  telugu: `U+0C00-0C7F,${DANDAS_AND_JOINERS}`,
-  kannada: `U+0C80-0CFF,${DANDAS_AND_JOINERS}`,
+  devanagari: `U+0900-097F,${JOINERS}`,
+  bengali: `U+0980-09FF,${JOINERS}`,
+  gujarati: `U+0A80-0AFF,${JOINERS}`,
+  tamil: `U+0B80-0BFF,${JOINERS}`,
+  telugu: `U+0C00-0C7F,${JOINERS}`,
+  kannada: `U+0C80-0CFF,${JOINERS}`,
 };
 
 /**

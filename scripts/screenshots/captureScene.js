@@ -87,8 +87,6 @@ export async function captureScene({ openApp, backend }, { scene, user, data, va
     }
     if (state === "offline") {
       await goOffline(page);
-      // Any request makes the app notice that the server is unreachable.
-      await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
       await waitUntilIdle();
     }
     return await page.screenshot();

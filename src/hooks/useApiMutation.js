@@ -56,7 +56,9 @@ export default function useApiMutation({
       if (successMessage) showToast(successMessage, { type: "success" });
       return onSuccess?.(data, variables);
     },
-    onError(error, variables) {
+    onError(thrown, variables) {
+      // An exception in `onSuccess` arrives here too.
+      const error = ApiError.from(thrown);
       // A conflict means the screen is stale, and a write with no response may have been stored.
       if (error.status === 409 || error.isNetworkError) invalidateTopics(topics);
       if (onError?.(error, variables) === true) return;

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import AppText from "@/components/AppText";
 import Button from "@/components/Button";
 import FormTextField from "@/components/form/FormTextField";
+import PointList from "@/components/PointList";
 import Screen from "@/components/Screen";
 import { BrandHero, useRequestOtp } from "@/features/auth";
 import { LANGUAGES } from "@/i18n/languages";
@@ -57,6 +58,13 @@ export default function PhoneScreen() {
         autoComplete="tel"
         returnKeyType="done"
         onSubmitEditing={submit}
+      />
+      <PointList
+        points={[
+          { icon: "people", tone: "blue", text: t("auth.benefit.direct") },
+          { icon: "shield-checkmark", tone: "green", text: t("auth.benefit.verified") },
+          { icon: "receipt", tone: "amber", text: t("auth.benefit.receipts") },
+        ]}
       />
     </Screen>
   );

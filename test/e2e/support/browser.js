@@ -39,6 +39,11 @@ export async function openPage(
 
   const page = await context.newPage();
   page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
+  // The crash boundary catches a render error, which then reaches only the console.
+  page.on("console", (message) => {
+    if (message.type() === "error" && /^\w*Error: /.test(message.text()))
+      pageErrors.push(message.text());
+  });
   await beforeLoad?.(page);
   await page.goto(route);
   return page;
@@ -50,6 +55,8 @@ export async function goOffline(page) {
   await page.route(`${origin}/**`, (route) =>
     route.fulfill({ path: resolvePreviewFile(new URL(route.request().url()).pathname) }),
   );
+  // Chromium treats a fulfilled document as a public page, which needs this to call the test API.
+  await page.context().grantPermissions(["local-network-access"]);
   await page.context().setOffline(true);
 }
 

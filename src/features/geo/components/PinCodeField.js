@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, Keyboard } from "react-native";
 
 import { colors } from "@/assets/theme";
 import Button from "@/components/Button";
@@ -42,7 +42,10 @@ export default function PinCodeField({ control, name = "pinCode", label, rules, 
 
   function handleChangeText(digits) {
     if (nearest.isError) nearest.reset();
-    field.onChange(digits.slice(0, PIN_CODE_LENGTH));
+    const pinCode = digits.slice(0, PIN_CODE_LENGTH);
+    // The keyboard would cover the locality under the field.
+    if (pinCode.length === PIN_CODE_LENGTH && pinCode !== field.value) Keyboard.dismiss();
+    field.onChange(pinCode);
   }
 
   return (

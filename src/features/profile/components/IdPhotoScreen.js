@@ -6,10 +6,9 @@ import { colors, radius } from "@/assets/theme";
 import AppText from "@/components/AppText";
 import Button from "@/components/Button";
 import ButtonRow from "@/components/ButtonRow";
-import Card from "@/components/Card";
 import ListenButton from "@/components/ListenButton";
-import MetaItem from "@/components/MetaItem";
 import Notice from "@/components/Notice";
+import PointList from "@/components/PointList";
 import Screen from "@/components/Screen";
 import useMe from "@/hooks/useMe";
 import { useServices } from "@/services/ServicesContext";
@@ -61,15 +60,15 @@ export default function IdPhotoScreen({ onSent, onSkip, ...screenProps }) {
     </>
   );
   const instructions = [
-    t("profile.idPhoto.documents"),
-    t("profile.idPhoto.clear"),
-    t("profile.idPhoto.private"),
+    { icon: "id-card", tone: "orange", text: t("profile.idPhoto.documents") },
+    { icon: "sunny", tone: "amber", text: t("profile.idPhoto.clear") },
+    { icon: "lock-closed", tone: "green", text: t("profile.idPhoto.private") },
   ];
 
   return (
     <Screen
       title={t("profile.idPhoto.title")}
-      right={<ListenButton compact text={instructions.join(" ")} />}
+      right={<ListenButton compact text={instructions.map(({ text }) => text).join(" ")} />}
       footer={footer}
       {...screenProps}
     >
@@ -102,17 +101,7 @@ export default function IdPhotoScreen({ onSent, onSkip, ...screenProps }) {
           <IdCardIllustration />
         )}
       </View>
-      <Card>
-        {["id-card", "sunny", "lock-closed"].map((icon, index) => (
-          <MetaItem
-            key={icon}
-            icon={icon}
-            iconColor="primary"
-            color="body"
-            label={instructions[index]}
-          />
-        ))}
-      </Card>
+      <PointList points={instructions} />
       {onSkip ? (
         <Button variant="ghost" label={t("profile.idPhoto.later")} onPress={onSkip} />
       ) : null}
