@@ -633,9 +633,11 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("marked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("device_marked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("check_in_lat", sa.Double(), nullable=True),
         sa.Column("check_in_lng", sa.Double(), nullable=True),
         sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_in_distance_meters", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(
             ["booking_id"], ["bookings.id"], name=op.f("fk_attendance_booking_id")
         ),
@@ -645,6 +647,45 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_attendance_site_id_date"), "attendance", ["site_id", "date"], unique=False
+    )
+    op.create_table(
+        "attendance_changes",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column(
+            "previous_mark",
+            sa.Enum("present", "half", "absent", name="mark", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "mark",
+            sa.Enum("present", "half", "absent", name="mark", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "check_in", "seeker", "agent", name="changesource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("marked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_marked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_attendance_changes_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_attendance_changes_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_changes")),
+    )
+    op.create_index(
+        op.f("ix_attendance_changes_booking_id_date"),
+        "attendance_changes",
+        ["booking_id", "date"],
+        unique=False,
     )
     op.create_table(
         "payments",
