@@ -1,5 +1,6 @@
 """The application factory. An entry point supplies the settings and the outside services."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime
@@ -20,6 +21,9 @@ from sahul.core.scheduler import run_due_tasks
 from sahul.core.schemas import ErrorResponse
 from sahul.core.settings import Settings
 from sahul.geo.service import load_pin_areas
+from sahul.notifications.delivery import run_delivery_loop
+from sahul.realtime.connections import close_revoked_sockets
+from sahul.realtime.handlers import add_socket_handlers
 from sahul.routers import ROUTERS
 from sahul.tasks import TASKS
 
@@ -39,9 +43,13 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         next_run_time=datetime.now(UTC),
         misfire_grace_time=None,
     )
+    scheduler.add_job(close_revoked_sockets, "interval", minutes=1, args=[runtime])
     scheduler.start()
+    delivery_loop = asyncio.create_task(run_delivery_loop(runtime))
     yield
+    delivery_loop.cancel()
     scheduler.shutdown()
+    await runtime.sockets.shutdown()
     await runtime.wait_for_background_tasks()
     await runtime.database.engine.dispose()
 
@@ -67,6 +75,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     runtime = Runtime(settings, adapters)
     app = create_api()
     app.state.runtime = runtime
+    add_socket_handlers(runtime)
     app.mount("/socket.io", socketio.ASGIApp(runtime.sockets, socketio_path=None))
 
     # A route that takes a photo raises this limit with its own `max_body_size`.

@@ -28,6 +28,11 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
         Index(None, "delivery_due_at", postgresql_where=text("delivery_due_at IS NOT NULL")),
+        Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
+        Index(
+            "ix_notifications_chat", "user_id", "link", postgresql_where=text("category = 'chat'")
+        ),
+        Index(None, "created_at", postgresql_using="brin"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())

@@ -1,3 +1,6 @@
-from sahul.core.scheduler import ScheduledTask
+from datetime import time
 
-TASKS: list[ScheduledTask] = []
+from sahul.core.scheduler import ScheduledTask
+from sahul.notifications.inbox import delete_old_notifications
+
+TASKS = [ScheduledTask(delete_old_notifications, daily_at=time(3))]

@@ -115,6 +115,15 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_table(
         "follows",
         sa.Column("seeker_id", sa.Uuid(), nullable=False),
         sa.Column("worker_id", sa.Uuid(), nullable=False),
@@ -156,11 +165,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
     op.create_index(
+        "ix_notifications_chat",
+        "notifications",
+        ["user_id", "link"],
+        unique=False,
+        postgresql_where=sa.text("category = 'chat'"),
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"),
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_using="brin",
+    )
+    op.create_index(
         op.f("ix_notifications_delivery_due_at"),
         "notifications",
         ["delivery_due_at"],
         unique=False,
         postgresql_where=sa.text("delivery_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
@@ -499,6 +529,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_id", "worker_id", name=op.f("pk_invitations")),
     )
     op.create_table(
+        "threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("job_id", sa.Uuid(), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_threads_job_id")),
+        sa.ForeignKeyConstraint(["seeker_id"], ["users.id"], name=op.f("fk_threads_seeker_id")),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_threads_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_threads")),
+        sa.UniqueConstraint("job_id", "worker_id", name=op.f("uq_threads_job_id_worker_id")),
+    )
+    op.create_table(
         "bookings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("application_id", sa.Uuid(), nullable=False),
@@ -622,6 +666,101 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "chat_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("is_sent", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_chat_photos_thread_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_chat_photos_uploader_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_photos")),
+    )
+    op.create_index(
+        "ix_chat_photos_unsent",
+        "chat_photos",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_sent"),
+    )
+    op.create_index(
+        op.f("ix_chat_photos_uploader_id"), "chat_photos", ["uploader_id"], unique=False
+    )
+    op.create_table(
+        "chat_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "abuse", "fraud", "spam", "other", name="reportreason", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_by_id", sa.Uuid(), nullable=True),
+        sa.Column("resolution", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reported_id"], ["users.id"], name=op.f("fk_chat_reports_reported_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_chat_reports_reporter_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["resolved_by_id"], ["users.id"], name=op.f("fk_chat_reports_resolved_by_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_chat_reports_thread_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_reports")),
+    )
+    op.create_index(
+        "ix_chat_reports_open",
+        "chat_reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_chat_reports_reporter_id"), "chat_reports", ["reporter_id"], unique=False
+    )
+    op.create_table(
+        "thread_members",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_thread_members_peer_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["threads.id"], name=op.f("fk_thread_members_thread_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_thread_members_user_id")),
+        sa.PrimaryKeyConstraint("thread_id", "user_id", name=op.f("pk_thread_members")),
+    )
+    op.create_index(
+        "ix_thread_members_unread",
+        "thread_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_index(
+        op.f("ix_thread_members_user_id_last_message_at_thread_id"),
+        "thread_members",
+        ["user_id", "last_message_at", "thread_id"],
+        unique=False,
+    )
+    op.create_table(
         "attendance",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -686,6 +825,39 @@ def upgrade() -> None:
         "attendance_changes",
         ["booking_id", "date"],
         unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["chat_photos.id"], name=op.f("fk_messages_photo_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(["thread_id"], ["threads.id"], name=op.f("fk_messages_thread_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_messages_thread_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_photo_id"),
+        "messages",
+        ["photo_id"],
+        unique=False,
+        postgresql_where=sa.text("photo_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["thread_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
         "payments",
