@@ -1031,6 +1031,56 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_automatic"),
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signed_in",
+                "id_photo_viewed",
+                "id_approved",
+                "id_rejected",
+                "ticket_answered",
+                "ticket_closed",
+                "chat_viewed",
+                "attendance_corrected",
+                "payment_corrected",
+                "payout_recorded",
+                "payout_refused",
+                "report_resolved",
+                "user_looked_up",
+                "user_suspended",
+                "suspension_lifted",
+                "wage_rates_updated",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("ticket_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["agent_id"], ["users.id"], name=op.f("fk_audit_entries_agent_id")),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["tickets.id"], name=op.f("fk_audit_entries_ticket_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_action_id"), "audit_entries", ["action", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_ticket_id"), "audit_entries", ["ticket_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_user_id_id"), "audit_entries", ["user_id", "id"], unique=False
+    )
+    op.create_table(
         "ticket_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),

@@ -1,0 +1,60 @@
+const FAILURE_MESSAGE = "That did not reach the server. Check the connection and try again.";
+
+function showError(form, message) {
+  const alert = form.querySelector("[role=alert]");
+  alert.textContent = message;
+  alert.hidden = false;
+}
+
+// Posts in the background, so that a refusal appears in the form and keeps what was typed.
+async function postForm(form, submitter) {
+  const body = new URLSearchParams(new FormData(form, submitter));
+  const response = await fetch(form.getAttribute("action"), { method: "POST", body });
+  if (response.redirected) {
+    location.assign(response.url);
+    return;
+  }
+  const page = new DOMParser().parseFromString(await response.text(), "text/html");
+  if (response.ok) {
+    document.querySelector("main").replaceWith(page.querySelector("main"));
+    document.querySelector("[autofocus]")?.focus();
+  } else {
+    showError(form, page.getElementById("error-message")?.textContent ?? FAILURE_MESSAGE);
+  }
+  document.body.ariaBusy = "false";
+}
+
+document.addEventListener("submit", async (event) => {
+  const form = event.target;
+  if (form.method !== "post") return;
+  event.preventDefault();
+  if (document.body.ariaBusy === "true") return;
+  if (form.dataset.confirmation && !confirm(form.dataset.confirmation)) return;
+
+  document.body.ariaBusy = "true";
+  try {
+    await postForm(form, event.submitter);
+  } catch {
+    showError(form, FAILURE_MESSAGE);
+    document.body.ariaBusy = "false";
+  }
+});
+
+// The Back button can restore a page as it was when a form left it.
+window.addEventListener("pageshow", () => {
+  document.body.ariaBusy = "false";
+});
+
+document.addEventListener("click", (event) => {
+  const button = event.target.closest("[data-rotates]");
+  if (!button) return;
+  const image = document.getElementById(button.dataset.rotates);
+  image.dataset.quarterTurns = (Number(image.dataset.quarterTurns ?? 0) + 1) % 4;
+});
+
+document.addEventListener("keydown", (event) => {
+  // A held key must not decide the next worker's ID as well.
+  if (event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
+  if (event.target.matches("input, textarea, select")) return;
+  document.querySelector(`[aria-keyshortcuts="${CSS.escape(event.key.toLowerCase())}"]`)?.click();
+});
