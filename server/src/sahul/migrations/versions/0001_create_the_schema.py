@@ -37,6 +37,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("action", "subject", name=op.f("pk_rate_limit_windows")),
     )
     op.create_table(
+        "receipt_counters",
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("date", name=op.f("pk_receipt_counters")),
+    )
+    op.create_table(
         "reference_rates",
         sa.Column(
             "skill",
@@ -865,6 +871,8 @@ def upgrade() -> None:
         sa.Column("booking_id", sa.Uuid(), nullable=False),
         sa.Column("worker_id", sa.Uuid(), nullable=False),
         sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("pay_run_id", sa.Uuid(), nullable=True),
         sa.Column("amount", sa.BigInteger(), nullable=False),
         sa.Column(
             "method",
@@ -885,21 +893,77 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "cancelled",
+                "denied",
+                "corrected",
+                name="failurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("checkout_url", sa.Text(), nullable=True),
         sa.Column("receipt_no", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("follow_up_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint("amount > 0", name=op.f("ck_payments_positive_amount")),
         sa.ForeignKeyConstraint(
             ["booking_id"], ["bookings.id"], name=op.f("fk_payments_booking_id")
         ),
         sa.ForeignKeyConstraint(["seeker_id"], ["users.id"], name=op.f("fk_payments_seeker_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_payments_site_id")),
         sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_payments_worker_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
         sa.UniqueConstraint("provider_ref", name=op.f("uq_payments_provider_ref")),
         sa.UniqueConstraint("receipt_no", name=op.f("uq_payments_receipt_no")),
     )
     op.create_index(op.f("ix_payments_booking_id"), "payments", ["booking_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_follow_up_at"),
+        "payments",
+        ["follow_up_at"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_payments_one_pending_checkout",
+        "payments",
+        ["booking_id"],
+        unique=True,
+        postgresql_where=sa.text("method = 'app' AND status = 'pending'"),
+    )
+    op.create_index(op.f("ix_payments_pay_run_id"), "payments", ["pay_run_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_seeker_id_created_at_id"),
+        "payments",
+        ["seeker_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_payments_seeker_pending",
+        "payments",
+        ["seeker_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_payments_site_id_created_at_id"),
+        "payments",
+        ["site_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_worker_id_created_at_id"),
+        "payments",
+        ["worker_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "ratings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -947,6 +1011,46 @@ def upgrade() -> None:
         "reassignments",
         ["from_site_id", "effective_date"],
         unique=False,
+    )
+    op.create_table(
+        "wage_punctuality",
+        sa.Column("booking_id", sa.Uuid(), nullable=False),
+        sa.Column("is_on_time", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_wage_punctuality_booking_id")
+        ),
+        sa.PrimaryKeyConstraint("booking_id", name=op.f("pk_wage_punctuality")),
+    )
+    op.create_table(
+        "receipts",
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("public_token", sa.Text(), nullable=False),
+        sa.Column("site_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "helper",
+                "karigar",
+                "foreman",
+                "supervisor",
+                name="skill",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("rate_per_day", sa.Integer(), nullable=False),
+        sa.Column("present_days", sa.Integer(), nullable=False),
+        sa.Column("half_days", sa.Integer(), nullable=False),
+        sa.Column("amount_due", sa.BigInteger(), nullable=False),
+        sa.Column("advance_amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_receipts_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("payment_id", name=op.f("pk_receipts")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_receipts_public_token")),
     )
     op.create_table(
         "tickets",
