@@ -14,6 +14,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from sahul.admin.app import create_console
 from sahul.core.context import Adapters, Runtime
 from sahul.core.error_handlers import add_error_handlers
 from sahul.core.middleware import BodyLimitErrorMiddleware, RequestMiddleware
@@ -77,6 +78,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.runtime = runtime
     add_socket_handlers(runtime)
     app.mount("/socket.io", socketio.ASGIApp(runtime.sockets, socketio_path=None))
+    app.mount("/admin", create_console(runtime))
 
     # A route that takes a photo raises this limit with its own `max_body_size`.
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_JSON_BODY_BYTES)

@@ -1,6 +1,5 @@
 """All routers. A request is matched against them in order, so the busiest come first."""
 
-from sahul.admin.router import router as admin_router
 from sahul.applications.router import router as applications_router
 from sahul.attendance.router import router as attendance_router
 from sahul.auth.router import router as auth_router
@@ -41,5 +40,4 @@ ROUTERS = [
     auth_router,
     geo_router,
     core_router,
-    admin_router,
 ]

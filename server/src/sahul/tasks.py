@@ -5,6 +5,7 @@ from datetime import time
 from sahul.attendance import tasks as attendance
 from sahul.auth import tasks as auth
 from sahul.bookings import tasks as bookings
+from sahul.chat import tasks as chat
 from sahul.core.rate_limits import delete_expired_windows
 from sahul.core.scheduler import ScheduledTask, delete_old_runs
 from sahul.jobs import tasks as jobs
@@ -20,6 +21,7 @@ TASKS = [
     *payments.TASKS,
     *purchases.TASKS,
     *support.TASKS,
+    *chat.TASKS,
     *notifications.TASKS,
     *auth.TASKS,
     ScheduledTask(delete_expired_windows, daily_at=time(3)),

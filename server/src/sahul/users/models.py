@@ -121,6 +121,8 @@ class SeekerProfile(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     seeker_rating: Mapped[float] = mapped_column(server_default="0")
     rating_count: Mapped[int] = mapped_column(server_default="0")
+    on_time_booking_count: Mapped[int] = mapped_column(server_default="0")
+    late_booking_count: Mapped[int] = mapped_column(server_default="0")
     # NULL until the seeker has enough completed bookings for the record to be shown.
     on_time_percent: Mapped[int | None]
     pays_on_time: Mapped[bool] = mapped_column(

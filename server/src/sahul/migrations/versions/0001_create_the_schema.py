@@ -209,6 +209,8 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("seeker_rating", sa.Double(), server_default="0", nullable=False),
         sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("on_time_booking_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("late_booking_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("on_time_percent", sa.Integer(), nullable=True),
         sa.Column(
             "pays_on_time",
