@@ -7,11 +7,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from sahul.attendance.check_in import MAX_ACCURACY_METERS, MAX_DISTANCE_METERS
 from sahul.attendance.models import Attendance, AttendanceChange
 from sahul.attendance.rules import list_locked_marks
 from sahul.attendance.schemas import (
     CalendarDay,
     CalendarResponse,
+    CheckInLimits,
     DayRecord,
     MarkChange,
     ScheduleResponse,
@@ -39,6 +41,9 @@ async def get_schedule(context: Context, worker_id: UUID) -> ScheduleResponse:
     return ScheduleResponse(
         bookings=bookings,
         today_attendance=DayRecord.model_validate(attendance) if attendance else None,
+        check_in_limits=CheckInLimits(
+            max_distance_meters=MAX_DISTANCE_METERS, max_accuracy_meters=MAX_ACCURACY_METERS
+        ),
     )
 
 

@@ -111,6 +111,14 @@ class RosterResponse(Schema):
     entries: list[RosterEntry]
 
 
+class CheckInLimits(Schema):
+    """Lets a phone with no network tell at once that a check-in would be refused."""
+
+    max_distance_meters: int
+    max_accuracy_meters: int
+
+
 class ScheduleResponse(Schema):
     bookings: list[BookingDetail] = Field(description="Running and upcoming, earliest first.")
     today_attendance: DayRecord | None
+    check_in_limits: CheckInLimits

@@ -6,14 +6,17 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 
 from sahul.applications.models import Application
-from sahul.bookings.access import lock_bookings
+from sahul.bookings.access import get_booking, lock_booking, lock_bookings, match_party
 from sahul.bookings.alerts import notify_other_side
 from sahul.bookings.models import UNFINISHED_STATUSES, Booking, BookingStatus
+from sahul.bookings.rules import list_allowed_actions
+from sahul.bookings.schemas import BookingAction
 from sahul.bookings.settlement import settle_bookings
 from sahul.core.clock import count_days
 from sahul.core.context import Context
 from sahul.core.errors import ConflictError
 from sahul.jobs.models import Job
+from sahul.jobs.slots import lock_job, release_slot
 
 
 async def create_booking(context: Context, job: Job, application: Application) -> Booking:
@@ -88,7 +91,57 @@ async def _end_bookings(context: Context, actor_id: UUID, bookings: Collection[B
     await notify_other_side(context, cancelled_bookings, "booking_cancelled", actor_id)
     await notify_other_side(context, closed_bookings, "booking_closed", actor_id)
     await settle_bookings(context, [booking.id for booking in bookings])
-    context.publish_change({booking.seeker_id for booking in bookings}, "teams", "jobs")
+    context.publish_change({booking.seeker_id for booking in bookings}, "teams")
+
+
+async def _lock_job_and_booking(context: Context, user_id: UUID, booking_id: UUID) -> Booking:
+    booking = await get_booking(context, user_id, booking_id)
+    await lock_job(context, booking.job_id)
+    return await lock_booking(context, user_id, booking_id)
+
+
+async def cancel_booking(context: Context, user_id: UUID, booking_id: UUID) -> None:
+    """Cancel before the start and reopen the slot. A repeated call changes nothing."""
+    booking = await _lock_job_and_booking(context, user_id, booking_id)
+    if booking.status == BookingStatus.CANCELLED:
+        return
+    actions = list_allowed_actions(booking, context.today)
+    if BookingAction.CANCEL not in actions:
+        raise ConflictError("booking_started" if actions else "booking_finished")
+    await release_slot(context, booking.job_id)
+    await _end_bookings(context, user_id, [booking])
+
+
+async def close_booking(context: Context, user_id: UUID, booking_id: UUID) -> None:
+    """Make today the last day and reopen the slot. A repeated call changes nothing."""
+    booking = await _lock_job_and_booking(context, user_id, booking_id)
+    if booking.status == BookingStatus.CANCELLED:
+        raise ConflictError("booking_cancelled")
+    actions = list_allowed_actions(booking, context.today)
+    if BookingAction.CANCEL in actions:
+        raise ConflictError("booking_not_started")
+    if BookingAction.CLOSE in actions:
+        await release_slot(context, booking.job_id)
+        await _end_bookings(context, user_id, [booking])
+
+
+async def end_user_bookings(context: Context, user_id: UUID) -> None:
+    """Cancel or close every unfinished booking of a locked user whose account is being deleted.
+
+    A worker's slots reopen. A seeker's do not, since the jobs close with the account.
+    """
+    await context.session.execute(
+        select(Job.id)
+        .join(Booking, Booking.job_id == Job.id)
+        .where(match_party(user_id), Booking.status.in_(UNFINISHED_STATUSES))
+        .order_by(Job.id)
+        .with_for_update(of=Job, key_share=True)
+    )
+    bookings = await _lock_unfinished_bookings(context, match_party(user_id))
+    for booking in bookings:
+        if booking.worker_id == user_id:
+            await release_slot(context, booking.job_id)
+    await _end_bookings(context, user_id, bookings)
 
 
 async def cancel_job_bookings(context: Context, job: Job) -> list[Booking]:
