@@ -1,6 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
+import Constants from "expo-constants";
 import { useEffect, useState, useSyncExternalStore } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import client from "@/api/client";
 import queryClient from "@/api/queryClient";
@@ -34,7 +35,7 @@ function SignedOutTools() {
   const [isListOpen, setIsListOpen] = useState(false);
 
   return (
-    <View style={styles.tools}>
+    <>
       {code ? (
         <Notice tone="violet" icon="chatbox" title={`Dev SMS: ${code}`} style={styles.sms} />
       ) : null}
@@ -43,10 +44,11 @@ function SignedOutTools() {
         size="small"
         icon="flask"
         label="Test logins"
+        style={styles.button}
         onPress={() => setIsListOpen(true)}
       />
       {isListOpen ? <TestLoginList onClose={() => setIsListOpen(false)} /> : null}
-    </View>
+    </>
   );
 }
 
@@ -62,12 +64,13 @@ export default function SignInTools() {
 }
 
 const styles = StyleSheet.create({
-  tools: {
+  // At the top, where the keyboard does not cover it.
+  sms: {
     position: "absolute",
-    right: spacing.gutter,
-    bottom: 120,
-    alignItems: "flex-end",
-    gap: spacing.sm,
+    top: Constants.statusBarHeight + spacing.sm,
+    right: spacing.sm,
+    width: 180,
+    pointerEvents: "none",
   },
-  sms: { width: 200 },
+  button: { position: "absolute", right: spacing.gutter, bottom: 120 },
 });
