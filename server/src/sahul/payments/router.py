@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Request
 from sahul.auth.dependencies import CurrentMember, CurrentSeeker, CurrentWorker
 from sahul.core.dependencies import PathId, RequestContext, RequestPage
 from sahul.core.schemas import Page
-from sahul.payments import confirmation, provider, service, wage_queries
+from sahul.payments import confirmation, provider, receipt_router, service, wage_queries
 from sahul.payments.ledger_queries import fetch_ledger_page
 from sahul.payments.queries import fetch_payment_page, get_payment_response
 from sahul.payments.schemas import (
@@ -24,6 +24,7 @@ from sahul.payments.schemas import (
 )
 
 router = APIRouter(tags=["payments"])
+router.include_router(receipt_router.router)
 
 SiteFilter = Annotated[UUID | None, Query(alias="siteId")]
 
