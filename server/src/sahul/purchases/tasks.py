@@ -1,3 +1,4 @@
 from sahul.core.scheduler import ScheduledTask
+from sahul.purchases.service import expire_boosts
 
-TASKS: list[ScheduledTask] = []
+TASKS = [ScheduledTask(expire_boosts)]

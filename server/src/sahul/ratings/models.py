@@ -22,3 +22,13 @@ class Rating(Base):
     stars: Mapped[int]
     comment: Mapped[str | None]
     created_at: Mapped[datetime]
+
+
+class RatingTally(Base):
+    """How many ratings of `stars` a user has received, so that no mean scans the ratings."""
+
+    __tablename__ = "rating_tallies"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    stars: Mapped[int] = mapped_column(primary_key=True)
+    rating_count: Mapped[int]

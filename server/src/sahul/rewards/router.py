@@ -1,3 +1,33 @@
 from fastapi import APIRouter
 
+from sahul.auth.dependencies import CurrentWorker
+from sahul.core.dependencies import RequestContext, RequestPage
+from sahul.core.schemas import Page
+from sahul.rewards import ledger, progress
+from sahul.rewards.schemas import ProgressResponse, RewardResponse, WalletResponse, WorkHistoryItem
+
 router = APIRouter(tags=["rewards"])
+
+
+@router.get("/me/progress")
+async def get_worker_progress(context: RequestContext, worker: CurrentWorker) -> ProgressResponse:
+    return await progress.get_progress(context, worker.id)
+
+
+@router.get("/me/work-history")
+async def list_own_work_history(
+    context: RequestContext, worker: CurrentWorker, page: RequestPage
+) -> Page[WorkHistoryItem]:
+    return await progress.list_work_history(context, worker.id, page)
+
+
+@router.get("/me/wallet")
+async def get_wallet(context: RequestContext, worker: CurrentWorker) -> WalletResponse:
+    return await ledger.get_wallet(context, worker.id)
+
+
+@router.get("/rewards")
+async def list_rewards(
+    context: RequestContext, worker: CurrentWorker, page: RequestPage
+) -> Page[RewardResponse]:
+    return await ledger.list_rewards(context, worker.id, page)
