@@ -28,7 +28,9 @@ async def _fetch_related_ratings(
         [request.booking_id for request in requests]
     )
     has_same_id = Rating.id.in_([request.id for request in requests if request.id])
-    return (await context.session.scalars(select(Rating).where(or_(is_repeated, has_same_id)))).all()
+    return (
+        await context.session.scalars(select(Rating).where(or_(is_repeated, has_same_id)))
+    ).all()
 
 
 def _build_rating(

@@ -205,6 +205,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "rating_tallies",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_rating_tallies_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "stars", name=op.f("pk_rating_tallies")),
+    )
+    op.create_table(
         "seeker_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("seeker_rating", sa.Double(), server_default="0", nullable=False),
@@ -535,6 +543,38 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["job_id"], ["jobs.id"], name=op.f("fk_invitations_job_id")),
         sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_invitations_worker_id")),
         sa.PrimaryKeyConstraint("job_id", "worker_id", name=op.f("pk_invitations")),
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "priority_listing", "featured_job", name="product", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "paid", name="purchasestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["target_id"], ["jobs.id"], name=op.f("fk_purchases_target_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_purchases_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_purchases_transaction_id")),
+    )
+    op.create_index(
+        op.f("ix_purchases_user_id_sequence_number"),
+        "purchases",
+        ["user_id", "sequence_number"],
+        unique=False,
     )
     op.create_table(
         "threads",
@@ -1012,6 +1052,39 @@ def upgrade() -> None:
         op.f("ix_reassignments_from_site_id_effective_date"),
         "reassignments",
         ["from_site_id", "effective_date"],
+        unique=False,
+    )
+    op.create_table(
+        "rewards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("cashback", "bonus", "payout", name="rewardtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=True),
+        sa.Column("wage_amount", sa.BigInteger(), nullable=True),
+        sa.Column("milestone_days", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("amount <> 0", name=op.f("ck_rewards_nonzero_amount")),
+        sa.ForeignKeyConstraint(
+            ["booking_id"], ["bookings.id"], name=op.f("fk_rewards_booking_id")
+        ),
+        sa.ForeignKeyConstraint(["worker_id"], ["users.id"], name=op.f("fk_rewards_worker_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rewards")),
+        sa.UniqueConstraint("booking_id", "revision", name=op.f("uq_rewards_booking_id_revision")),
+        sa.UniqueConstraint(
+            "worker_id", "milestone_days", name=op.f("uq_rewards_worker_id_milestone_days")
+        ),
+    )
+    op.create_index(
+        op.f("ix_rewards_worker_id_sequence_number"),
+        "rewards",
+        ["worker_id", "sequence_number"],
         unique=False,
     )
     op.create_table(
