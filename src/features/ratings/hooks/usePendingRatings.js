@@ -1,0 +1,24 @@
+import { useEffect } from "react";
+
+import usePagedQuery from "@/hooks/usePagedQuery";
+
+import ratingsApi from "../api/ratingsApi";
+import { MAX_CREW_SIZE } from "../lib/constants";
+
+const PAGE_SIZE = 100;
+
+/** Loads a whole crew without scrolling, so that "the same for everyone" reaches all of it. */
+export default function usePendingRatings() {
+  const query = usePagedQuery({
+    queryKey: ["ratings", "pending"],
+    fetchPage: (cursor) => ratingsApi.listPendingRatings({ cursor, limit: PAGE_SIZE }),
+  });
+  const { items, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const shouldLoadMore = hasNextPage && !isFetching && !isError && items.length < MAX_CREW_SIZE;
+
+  useEffect(() => {
+    if (shouldLoadMore) fetchNextPage();
+  }, [shouldLoadMore, fetchNextPage]);
+
+  return query;
+}

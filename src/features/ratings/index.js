@@ -1,0 +1,16 @@
+export { default as CrewRatingCard } from "./components/CrewRatingCard";
+export { default as ExchangedRatings } from "./components/ExchangedRatings";
+export { default as NoReviews } from "./components/NoReviews";
+export { default as RatingBreakdown } from "./components/RatingBreakdown";
+export { default as RatingFields } from "./components/RatingFields";
+export { default as RatingPrompt } from "./components/RatingPrompt";
+export { default as RatingSummary } from "./components/RatingSummary";
+export { default as Review } from "./components/Review";
+export { default as StarPicker } from "./components/StarPicker";
+export { default as SubjectRow } from "./components/SubjectRow";
+export { default as useBookingRatings } from "./hooks/useBookingRatings";
+export { default as useCrewRatings } from "./hooks/useCrewRatings";
+export { default as usePendingRatings } from "./hooks/usePendingRatings";
+export { default as useRatingForm } from "./hooks/useRatingForm";
+export { default as useRatingSummary } from "./hooks/useRatingSummary";
+export { default as useReviews } from "./hooks/useReviews";
