@@ -1,4 +1,8 @@
+import { MESSAGE_ITEM_TYPE, messageQueueHandler } from "@/features/chat";
+
 /** @type {Record<string, import("@/features/queue").QueueHandler>} Handlers by queue item type. */
-const queueHandlers = {};
+const queueHandlers = {
+  [MESSAGE_ITEM_TYPE]: messageQueueHandler,
+};
 
 export default queueHandlers;

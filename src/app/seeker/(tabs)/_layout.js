@@ -1,9 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { useUnreadCounts } from "@/features/notifications";
 import RoleTabs from "@/navigation/RoleTabs";
 
 export default function SeekerTabsLayout() {
   const { t } = useTranslation();
+  const { messages } = useUnreadCounts();
 
   return (
     <RoleTabs
@@ -12,7 +14,7 @@ export default function SeekerTabsLayout() {
         { name: "jobs", title: t("profile.tabs.jobs"), icon: "briefcase" },
         { name: "attendance", title: t("profile.tabs.attendance"), icon: "checkbox" },
         { name: "payments", title: t("profile.tabs.payments"), icon: "wallet" },
-        { name: "chat", title: t("profile.tabs.chat"), icon: "chatbubbles" },
+        { name: "chat", title: t("profile.tabs.chat"), icon: "chatbubbles", badge: messages },
       ]}
     />
   );

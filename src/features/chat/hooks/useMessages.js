@@ -1,0 +1,26 @@
+import { useMemo } from "react";
+
+import { useQueueItems } from "@/features/queue";
+import usePagedQuery from "@/hooks/usePagedQuery";
+import useSession from "@/hooks/useSession";
+
+import chatApi from "../api/chatApi";
+import { chatKeys } from "../lib/chatCache";
+import { MESSAGE_ITEM_TYPE } from "../lib/messageQueue";
+import { buildMessageRows } from "../lib/messageRows";
+
+/** Returns the paged `query` of stored messages, and `rows`, which include the unsent ones. */
+export default function useMessages(threadId) {
+  const { userId } = useSession();
+  const queueItems = useQueueItems(MESSAGE_ITEM_TYPE);
+  const query = usePagedQuery({
+    queryKey: chatKeys.getMessages(threadId),
+    fetchPage: (cursor) => chatApi.listMessages(threadId, cursor),
+  });
+  const rows = useMemo(() => {
+    const unsentItems = queueItems.filter(({ payload }) => payload.threadId === threadId);
+    return buildMessageRows(query.items, unsentItems, userId);
+  }, [query.items, queueItems, threadId, userId]);
+
+  return { query, rows };
+}

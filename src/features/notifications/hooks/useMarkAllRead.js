@@ -1,0 +1,7 @@
+import useApiMutation from "@/hooks/useApiMutation";
+
+import notificationsApi from "../api/notificationsApi";
+
+export default function useMarkAllRead() {
+  return useApiMutation({ mutationFn: notificationsApi.markAllRead, topics: ["notifications"] });
+}

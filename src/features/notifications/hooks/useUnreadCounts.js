@@ -1,0 +1,14 @@
+import { useQuery } from "@tanstack/react-query";
+
+import notificationsApi from "../api/notificationsApi";
+
+const NO_UNREAD = { notifications: 0, messages: 0 };
+
+/** Returns `{ notifications, messages }`: one request for the bell and the chat tab. */
+export default function useUnreadCounts() {
+  const query = useQuery({
+    queryKey: ["notifications", "counts"],
+    queryFn: notificationsApi.getUnreadCounts,
+  });
+  return query.data ?? NO_UNREAD;
+}

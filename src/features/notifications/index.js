@@ -1,0 +1,10 @@
+export { default as CategorySwitches } from "./components/CategorySwitches";
+export { default as NotificationBell } from "./components/NotificationBell";
+export { default as NotificationCard } from "./components/NotificationCard";
+export { default as PushPermissionPrompt } from "./components/PushPermissionPrompt";
+export { default as useIncomingAlerts } from "./hooks/useIncomingAlerts";
+export { default as useMarkAllRead } from "./hooks/useMarkAllRead";
+export { default as useNotifications } from "./hooks/useNotifications";
+export { default as useOpenNotification } from "./hooks/useOpenNotification";
+export { default as usePushRegistration } from "./hooks/usePushRegistration";
+export { default as useUnreadCounts } from "./hooks/useUnreadCounts";

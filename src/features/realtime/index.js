@@ -1,0 +1,1 @@
+export { default as useLiveUpdates } from "./hooks/useLiveUpdates";
