@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sahul.bookings.ledger import recalculate_totals
 from sahul.core.context import Context
+from sahul.payments.punctuality import update_punctuality
 from sahul.rewards.accrual import accrue_rewards
 
 
@@ -14,6 +15,7 @@ async def settle_bookings(context: Context, booking_ids: Collection[UUID]) -> No
         return
     bookings = await recalculate_totals(context, booking_ids)
     await accrue_rewards(context, bookings)
+    await update_punctuality(context, bookings)
     user_ids = [id_ for booking in bookings for id_ in (booking.worker_id, booking.seeker_id)]
     context.publish_change(
         user_ids, "bookings", "attendance", "payments", "dashboard", "sites", "ratings", "rewards"
