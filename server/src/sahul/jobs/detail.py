@@ -54,7 +54,7 @@ async def _get_seeker_fields(context: Context, job: Job) -> dict[str, Any]:
     if is_job_live(context, job):
         actions += [JobAction.EDIT, JobAction.CLOSE, JobAction.CANCEL]
     if has_open_slot(context, job):
-        actions.append(JobAction.INVITE)
+        actions += [JobAction.INVITE, JobAction.FEATURE]
     return {
         "actions": actions,
         "application_counts": dict.fromkeys(ApplicationStatus, 0) | dict(counts.all()),

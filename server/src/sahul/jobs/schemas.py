@@ -49,6 +49,7 @@ class JobAction(StrEnum):
     WITHDRAW = auto()
     EDIT = auto()
     INVITE = auto()
+    FEATURE = auto()
     CLOSE = auto()
     CANCEL = auto()
     REPOST = auto()
