@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sahul.core.models import Base, UuidPrimaryKey
@@ -71,3 +72,7 @@ class Booking(Base):
     advance_amount: Mapped[int] = mapped_column(
         BigInteger, Computed(f"greatest(paid_amount - {_EARNED_SQL}, 0)", persisted=True)
     )
+
+    @hybrid_property
+    def worked_days(self) -> float:
+        return self.present_days + self.half_days / 2

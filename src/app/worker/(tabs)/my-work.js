@@ -1,0 +1,43 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import Button from "@/components/Button";
+import Screen from "@/components/Screen";
+import SegmentedControl from "@/components/SegmentedControl";
+import { BookingList } from "@/features/bookings";
+import { RatingPrompt } from "@/features/ratings";
+
+const TABS = ["current", "applications", "past"];
+
+export default function MyWorkRoute() {
+  const { t } = useTranslation();
+  const parameters = useLocalSearchParams();
+  const tab = TABS.includes(parameters.tab) ? parameters.tab : TABS[0];
+
+  return (
+    <Screen
+      title={t("profile.tabs.myWork")}
+      right={
+        <Button
+          variant="tonal"
+          size="small"
+          icon="wallet"
+          label={t("bookings.earnings")}
+          onPress={() => router.push("/earnings")}
+        />
+      }
+      toolbar={
+        <SegmentedControl
+          aria-label={t("profile.tabs.myWork")}
+          options={TABS.map((value) => ({ value, label: t(`bookings.tab.${value}`) }))}
+          value={tab}
+          onChange={(nextTab) => router.setParams({ tab: nextTab })}
+        />
+      }
+      scroll={false}
+    >
+      {tab === "current" ? <BookingList period="current" /> : null}
+      {tab === "past" ? <BookingList period="past" header={<RatingPrompt />} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radius, sizes, spacing, tones } from "@/assets/theme";
+import AppText from "@/components/AppText";
+import Column from "@/components/Column";
+import Icon from "@/components/Icon";
+import Row from "@/components/Row";
+import Touchable from "@/components/Touchable";
+import { formatDatePattern, formatLongDate } from "@/utils/dates";
+
+import { getMonth, listWeeks } from "../lib/dates";
+import { MARK_STYLES } from "../lib/marks";
+
+function WorkDayCell({ day, isSelected, onSelect }) {
+  const { t } = useTranslation();
+  const mark = day.mark ?? "unmarked";
+  const { fill, text } = tones[MARK_STYLES[mark].tone];
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={`${formatLongDate(day.date)}: ${t(`attendance.mark.${mark}`)}`}
+      onPress={() => onSelect(day.date)}
+      style={[styles.cell, { backgroundColor: fill }, isSelected && styles.selected]}
+    >
+      <AppText variant="metaStrong" color={text}>
+        {formatDatePattern(day.date, "D")}
+      </AppText>
+      <Icon name={MARK_STYLES[mark].icon} size={17} color={text} />
+    </Touchable>
+  );
+}
+
+/** `days` can be selected. The other dates of `booking`, which are still to come, are outlined. */
+export default function MonthGrid({ month, booking, days, selectedDate, onSelect }) {
+  const weeks = listWeeks(month);
+
+  function renderCell(date) {
+    const day = days.find((candidate) => candidate.date === date);
+    if (day) {
+      return (
+        <WorkDayCell key={date} day={day} isSelected={date === selectedDate} onSelect={onSelect} />
+      );
+    }
+    if (getMonth(date) !== month) return <View key={date} style={styles.cell} />;
+    const isBooked = booking.startDate <= date && date <= booking.endDate;
+    return (
+      <View key={date} style={[styles.cell, isBooked && styles.booked]}>
+        <AppText variant={isBooked ? "metaStrong" : "meta"}>{formatDatePattern(date, "D")}</AppText>
+      </View>
+    );
+  }
+
+  return (
+    <Column gap="xs">
+      <Row gap="xs" aria-hidden>
+        {weeks[0].map((date) => (
+          <AppText
+            key={date}
+            variant="caption"
+            align="center"
+            numberOfLines={1}
+            style={styles.weekday}
+          >
+            {formatDatePattern(date, "ddd")}
+          </AppText>
+        ))}
+      </Row>
+      {weeks.map((week) => (
+        <Row key={week[0]} gap="xs" align="stretch">
+          {week.map(renderCell)}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  weekday: { flex: 1 },
+  cell: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xxs,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+    borderRadius: radius.field,
+  },
+  selected: { borderColor: colors.text },
+  booked: { borderColor: colors.divider },
+});

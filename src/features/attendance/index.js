@@ -1,0 +1,7 @@
+export { default as CalendarScreen } from "./components/CalendarScreen";
+export { default as CheckInPanel } from "./components/CheckInPanel";
+export { default as RosterScreen } from "./components/RosterScreen";
+export { useRosterPrefetch } from "./hooks/useRoster";
+export { default as useSchedule } from "./hooks/useSchedule";
+export { findScheduledBooking } from "./lib/cache";
+export { attendanceQueueHandlers } from "./lib/queueHandlers";
