@@ -50,6 +50,7 @@ class Job(Base):
         Index(None, "seeker_id", "status", "created_at", "id"),
         Index("ix_jobs_live", "end_date", postgresql_where=text("status IN ('open', 'filled')")),
         Index("ix_jobs_alert_pending", "created_at", postgresql_where=text("is_alert_pending")),
+        Index("ix_jobs_featured_until", "featured_until", postgresql_where=text("featured")),
         _define_position_index("ix_jobs_feed_featured", "status = 'open' AND featured"),
         _define_position_index("ix_jobs_feed_regular", "status = 'open' AND NOT featured"),
         _define_position_index("ix_jobs_booked", "booked_count > 0", "end_date"),

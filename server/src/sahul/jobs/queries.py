@@ -39,7 +39,7 @@ _STATUSES_BY_GROUP = {
 _APPLICANT_COUNT = (
     select(func.count())
     .where(Application.job_id == Job.id, Application.status == ApplicationStatus.PENDING)
-    .scalar_subquery()
+    .label("applicant_count")
 )
 
 
@@ -47,7 +47,7 @@ async def list_own_jobs(
     context: Context, seeker_id: UUID, group: JobGroup, page: PageQuery
 ) -> Page[OwnJob]:
     statement = (
-        select(*SUMMARY_COLUMNS, Job.booked_count, _APPLICANT_COUNT.label("applicant_count"))
+        select(*SUMMARY_COLUMNS, Job.featured_until, Job.booked_count, _APPLICANT_COUNT)
         .join_from(Job, Site)
         .where(Job.seeker_id == seeker_id, Job.status.in_(_STATUSES_BY_GROUP[group]))
     )

@@ -120,6 +120,7 @@ class FeedJob(JobSummary):
 
 
 class OwnJob(JobSummary):
+    featured_until: datetime | None
     booked_count: int
     applicant_count: int = Field(description="Pending applications.")
 

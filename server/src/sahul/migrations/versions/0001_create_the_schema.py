@@ -424,6 +424,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("booked_count > 0"),
     )
     op.create_index(
+        "ix_jobs_featured_until",
+        "jobs",
+        ["featured_until"],
+        unique=False,
+        postgresql_where=sa.text("featured"),
+    )
+    op.create_index(
         "ix_jobs_feed_featured",
         "jobs",
         ["position"],
