@@ -18,7 +18,9 @@ const queryClient = new QueryClient({
 
 /** Refetches the queries whose key starts with one of `topics`; resolves when they have settled. */
 export function invalidateTopics(topics) {
-  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => topics.includes(queryKey[0]) });
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => topics.includes(queryKey[0]),
+  });
 }
 
 export default queryClient;
