@@ -3,10 +3,12 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, func, select
 
-from sahul.bookings.models import Booking
+from sahul.bookings.models import Booking, BookingStatus
 from sahul.sites.models import Reassignment
+
+CURRENT_STATUSES = (BookingStatus.UPCOMING, BookingStatus.ACTIVE)
 
 
 def select_assigned_site_id(day: date | SQLColumnExpression[date]) -> ColumnElement[UUID]:
@@ -20,3 +22,8 @@ def select_assigned_site_id(day: date | SQLColumnExpression[date]) -> ColumnElem
         .scalar_subquery()
     )
     return func.coalesce(earlier_site_id, Booking.site_id)
+
+
+def match_current_booking(today: date) -> ColumnElement[bool]:
+    # The date bound lets the (…, end_date) indexes skip finished bookings.
+    return and_(Booking.end_date >= today, Booking.status.in_(CURRENT_STATUSES))
