@@ -121,6 +121,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
     )
     op.create_table(
+        "availability_updates",
+        sa.Column("worker_id", sa.Uuid(), nullable=False),
+        sa.Column("seeker_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["seeker_id"], ["users.id"], name=op.f("fk_availability_updates_seeker_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["worker_id"], ["users.id"], name=op.f("fk_availability_updates_worker_id")
+        ),
+        sa.PrimaryKeyConstraint("worker_id", "seeker_id", name=op.f("pk_availability_updates")),
+    )
+    op.create_index(
+        op.f("ix_availability_updates_seeker_id_changed_at"),
+        "availability_updates",
+        ["seeker_id", "changed_at"],
+        unique=False,
+    )
+    op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_id", sa.Uuid(), nullable=False),

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import Amount from "@/components/Amount";
+import AppText from "@/components/AppText";
+import PersonRow from "@/components/PersonRow";
+import RatingLabel from "@/components/RatingLabel";
+import Row from "@/components/Row";
+
+export default function WorkerRow({ worker, detail, onPress }) {
+  const { t } = useTranslation();
+  const experience = t("common.yearCount", { count: worker.experienceYears });
+
+  return (
+    <PersonRow
+      name={worker.name}
+      verified={worker.verification === "verified"}
+      subtitle={`${t(`common.skill.${worker.skill}`)} · ${experience}`}
+      right={<Amount paise={worker.dailyRate} label={t("directory.asks")} />}
+      chevron={false}
+      onPress={onPress}
+    >
+      <Row wrap gap="xs">
+        <RatingLabel rating={worker.mRating} />
+        <AppText variant="meta">{`· ${detail}`}</AppText>
+      </Row>
+    </PersonRow>
+  );
+}

@@ -1,0 +1,10 @@
+export { default as AvailabilityBadge } from "./components/AvailabilityBadge";
+export { default as AvailabilitySwitch } from "./components/AvailabilitySwitch";
+export { default as FollowButton } from "./components/FollowButton";
+export { default as HistoryCard } from "./components/HistoryCard";
+export { default as NearbyWorkerList } from "./components/NearbyWorkerList";
+export { default as PastWorkerList } from "./components/PastWorkerList";
+export { default as SeekerSummary } from "./components/SeekerSummary";
+export { default as WorkerSummary } from "./components/WorkerSummary";
+export { useSeeker, useWorker, useWorkerHistory } from "./hooks/directoryQueries";
+export { DEFAULT_FILTERS } from "./lib/filters";

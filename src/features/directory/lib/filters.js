@@ -1,0 +1,10 @@
+export const RADII_KM = [5, 10, 25, 50];
+export const MIN_RATINGS = [3, 4, 4.5];
+
+export const DEFAULT_FILTERS = {
+  skill: null,
+  siteId: null,
+  radiusKm: 10,
+  minRating: 0,
+  availableOnly: true,
+};

@@ -1,0 +1,12 @@
+export { default as HeadcountTile } from "./components/HeadcountTile";
+export { default as JobOverviewList } from "./components/JobOverviewList";
+export { default as PostProgressButton } from "./components/PostProgressButton";
+export { default as ProgressEntry } from "./components/ProgressEntry";
+export { default as ProgressHero } from "./components/ProgressHero";
+export { default as SiteCard } from "./components/SiteCard";
+export { default as SiteFigures } from "./components/SiteFigures";
+export { default as SiteFormScreen } from "./components/SiteFormScreen";
+export { default as SiteSelectField } from "./components/SiteSelectField";
+export { default as useSite } from "./hooks/useSite";
+export { default as useSiteProgress } from "./hooks/useSiteProgress";
+export { default as useSites } from "./hooks/useSites";
