@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import { useRosterPrefetch } from "@/features/attendance";
 import { useUnreadCounts } from "@/features/notifications";
 import RoleTabs from "@/navigation/RoleTabs";
 
 export default function SeekerTabsLayout() {
   const { t } = useTranslation();
+  useRosterPrefetch();
   const { messages } = useUnreadCounts();
 
   return (
