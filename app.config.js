@@ -56,7 +56,7 @@ module.exports = {
     ],
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     "expo-localization",
     "expo-web-browser",
     "@react-native-community/datetimepicker",
