@@ -14,6 +14,8 @@ router = APIRouter()
 
 @router.get("/pushes")
 async def list_pushes(context: RequestContext, phone: Phone) -> dict[str, Any]:
+    # A background task may still be storing alerts.
+    await context.runtime.wait_for_background_tasks()
     await deliver_due_notifications(context.runtime)
     # The delivery loop may hold a batch that it claimed earlier.
     await context.runtime.wait_for_background_tasks()

@@ -8,7 +8,7 @@ from dev.fakes.messaging import FakePushSender
 from sahul.adapters.push import PushError
 from sahul.notifications import delivery
 from sahul.notifications.models import Category, Notification
-from sahul.notifications.service import Alert, broadcast_alert, notify_users
+from sahul.notifications.service import Alert, broadcast_alert
 from sahul.users.models import User
 
 
@@ -41,23 +41,6 @@ def sender(runtime):
 @pytest.fixture
 async def worker(factory):
     return await factory.create_worker(push_token="token-1")
-
-
-@pytest.fixture
-def notify_user(runtime):
-    async def store_alert(user, kind="id_approved"):
-        async with runtime.open_context() as context:
-            await notify_users(context, [user.id], Category.SUPPORT, kind, link="/profile")
-
-    return store_alert
-
-
-@pytest.fixture
-def get_pushes(client):
-    async def fetch_pushes(user):
-        return (await client.get("/dev/pushes", params={"phone": user.phone})).json()["items"]
-
-    return fetch_pushes
 
 
 async def test_a_stored_alert_is_pushed_once_with_its_link(worker, notify_user, get_pushes, clock):
@@ -202,3 +185,25 @@ async def test_a_faulty_message_does_not_block_its_batch(
 
     assert len(await get_pushes(worker)) == 1
     assert await fetch_all(Notification, Notification.delivery_due_at.is_not(None)) == []
+
+
+async def test_posting_a_job_pushes_to_nearby_workers_of_its_skill(
+    factory, worker, seeker, get_pushes
+):
+    karigar = await factory.create_worker(skill="karigar", push_token="token-2")
+    distant_helper = await factory.create_worker(pin_code="400001", push_token="token-3")
+    body = {
+        "siteId": str((await factory.create_site(seeker)).id),
+        "role": "helper",
+        "slots": 2,
+        "durationType": "daily",
+        "startDate": "2027-03-02",
+        "endDate": "2027-03-02",
+        "ratePerDay": 80_000,
+        "description": "Carrying bricks",
+    }
+
+    job = (await seeker.client.post("/jobs", json=body)).json()
+
+    assert [push["link"] for push in await get_pushes(worker)] == [f"/jobs/{job['id']}"]
+    assert await get_pushes(karigar) == await get_pushes(distant_helper) == []

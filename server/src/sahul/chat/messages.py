@@ -9,7 +9,8 @@ from sahul.chat.models import Message, Thread, ThreadMember
 from sahul.chat.schemas import MessageRequest, MessageResponse, ReadReceipt
 from sahul.chat.threads import check_can_send, get_thread_link, lock_thread
 from sahul.core.context import Context
-from sahul.core.errors import ConflictError, InvalidInputError
+from sahul.core.errors import InvalidInputError
+from sahul.core.idempotency import insert_once
 from sahul.core.rate_limits import consume_rate_limit
 from sahul.notifications.inbox import delete_chat_alert, mark_chat_alert_read
 from sahul.notifications.models import Category
@@ -38,17 +39,16 @@ async def _append_message(
     context: Context, thread: Thread, sender_id: UUID, request: MessageRequest
 ) -> Message:
     thread.last_sequence += 1
-    message = Message(
-        id=request.id,
-        thread_id=thread.id,
+    message, _ = await insert_once(
+        context,
+        Message,
+        request.id,
+        {"sender_id": sender_id, "thread_id": thread.id},
         sequence=thread.last_sequence,
-        sender_id=sender_id,
         body=request.body,
         photo_id=request.photo_id,
         sent_at=context.now,
-        read_at=None,
     )
-    context.session.add(message)
     unread_increment = case((ThreadMember.user_id == sender_id, 0), else_=1)
     await context.session.execute(
         update(ThreadMember)
@@ -68,9 +68,8 @@ async def send_message(
         raise InvalidInputError("chat_message_empty", field="body")
     await consume_rate_limit(context, "message", sender_id)
     thread = await lock_thread(context, sender_id, thread_id)
-    if duplicate := await context.session.get(Message, request.id):
-        if (duplicate.sender_id, duplicate.thread_id) != (sender_id, thread_id):
-            raise ConflictError("request_invalid", field="id")
+    duplicate = await context.session.get(Message, request.id)
+    if duplicate and (duplicate.sender_id, duplicate.thread_id) == (sender_id, thread_id):
         return MessageResponse.model_validate(duplicate)
 
     await check_can_send(context, thread, sender_id)

@@ -9,7 +9,8 @@ from sahul.chat.models import Block, ChatReport
 from sahul.chat.schemas import ChatReportRequest
 from sahul.chat.threads import get_thread, get_thread_link
 from sahul.core.context import Context
-from sahul.core.errors import ConflictError, NotFoundError
+from sahul.core.errors import NotFoundError
+from sahul.core.idempotency import insert_once
 from sahul.core.rate_limits import consume_rate_limit
 from sahul.notifications.models import Category
 from sahul.notifications.service import notify_users
@@ -38,22 +39,16 @@ async def report_peer(
 ) -> ChatReport:
     thread = await get_thread(context, reporter_id, thread_id)
     await consume_rate_limit(context, "ticket", reporter_id)
-    await context.session.execute(
-        insert(ChatReport)
-        .values(
-            id=request.id,
-            thread_id=thread_id,
-            reporter_id=reporter_id,
-            reported_id=thread.get_peer_id(reporter_id),
-            reason=request.reason,
-            note=request.note,
-            created_at=context.now,
-        )
-        .on_conflict_do_nothing()
+    report, _ = await insert_once(
+        context,
+        ChatReport,
+        request.id,
+        {"reporter_id": reporter_id, "thread_id": thread_id},
+        reported_id=thread.get_peer_id(reporter_id),
+        reason=request.reason,
+        note=request.note,
+        created_at=context.now,
     )
-    report = await context.session.get_one(ChatReport, request.id)
-    if (report.reporter_id, report.thread_id) != (reporter_id, thread_id):
-        raise ConflictError("request_invalid", field="id")
     return report
 
 

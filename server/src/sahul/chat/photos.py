@@ -5,12 +5,12 @@ from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, update
-from sqlalchemy.dialects.postgresql import insert
 
 from sahul.chat.models import ChatPhoto
 from sahul.chat.threads import check_can_send, get_thread
 from sahul.core.context import Context
 from sahul.core.errors import ConflictError, NotFoundError
+from sahul.core.idempotency import insert_once
 from sahul.core.photos import delete_file_after_commit, store_photo
 
 UNSENT_RETENTION = timedelta(days=1)
@@ -21,17 +21,17 @@ async def upload_photo(
 ) -> None:
     """Store `data` as `photo_id`, unless an earlier attempt has."""
     thread = await get_thread(context, uploader_id, thread_id)
-    if existing := await context.session.get(ChatPhoto, photo_id):
-        if (existing.uploader_id, existing.thread_id) != (uploader_id, thread_id):
-            raise ConflictError("request_invalid", field="photoId")
-        return
-
     await check_can_send(context, thread, uploader_id)
     path = await store_photo(context, uploader_id, "chat", data)
-    statement = insert(ChatPhoto).values(
-        id=photo_id, thread_id=thread_id, uploader_id=uploader_id, path=path, created_at=context.now
-    )
-    if not await context.session.scalar(statement.on_conflict_do_nothing().returning(ChatPhoto.id)):
+    owner = {"uploader_id": uploader_id, "thread_id": thread_id}
+    try:
+        _, is_new = await insert_once(
+            context, ChatPhoto, photo_id, owner, path=path, created_at=context.now
+        )
+    except ConflictError:
+        await context.runtime.files.delete_file(path)
+        raise
+    if not is_new:
         delete_file_after_commit(context, path)
 
 
