@@ -13,6 +13,9 @@ if (Platform.OS === "web") {
   require("./browserFonts").loadBrowserFonts();
   // The bottom sheet calls this method, which react-native-web has only under its older name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+  // A phone grows a multiline input with its text.
+  const textContent = "textarea { field-sizing: content }";
+  document.head.append(Object.assign(document.createElement("style"), { textContent }));
 }
 
 const apiUrl = getDevApiUrl();
