@@ -162,3 +162,14 @@ async def test_the_schedule_holds_todays_check_in_and_the_next_bookings(
 
     assert [item["id"] for item in body["bookings"]] == [str(booking.id), str(next_booking.id)]
     assert body["todayAttendance"]["mark"] == "present"
+
+
+async def test_a_worker_cannot_check_in_after_the_booking_was_closed(
+    seeker, worker, booking, site, clock
+):
+    await seeker.client.post(f"/bookings/{booking.id}/close")
+    clock.advance_time(minutes=5)
+
+    response = await post_check_in(worker, booking, site, clock.now)
+
+    assert response.json()["code"] == "booking_finished"
