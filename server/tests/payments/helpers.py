@@ -1,10 +1,16 @@
+from datetime import timedelta
+
 from sahul.notifications.models import Notification
 
 FOUR_AND_A_HALF_DAYS = ("present",) * 4 + ("half",)
 
 
+def post_payment(seeker, booking, **fields):
+    return seeker.client.post("/payments", json={"bookingId": str(booking.id), **fields})
+
+
 async def create_payment(seeker, booking, **fields):
-    response = await seeker.client.post("/payments", json={"bookingId": str(booking.id), **fields})
+    response = await post_payment(seeker, booking, **fields)
     assert response.status_code == 201, response.text
     return response.json()
 
@@ -41,3 +47,10 @@ async def list_alert_kinds(fetch_all, actor):
         Notification, Notification.user_id == actor.id, Notification.category == "payments"
     )
     return sorted(alert.kind for alert in alerts)
+
+
+async def create_completed_booking(factory, seeker, days_ago, worker=None, marks=("present",)):
+    """Book one day at ₹800 that completed at the start of the date `days_ago` before today."""
+    day = factory.today - timedelta(days=days_ago + 1)
+    job = await factory.create_job(seeker, start_date=day, end_date=day)
+    return await factory.create_booking(job, worker or await factory.create_worker(), marks)

@@ -15,12 +15,9 @@ from tests.payments.helpers import (
     get_payment,
     get_wages,
     list_alert_kinds,
+    post_payment,
     send_outcome,
 )
-
-
-def post_payment(seeker, booking, **fields):
-    return seeker.client.post("/payments", json={"bookingId": str(booking.id), **fields})
 
 
 async def test_a_successful_payment_shows_its_receipt_number_to_both_sides(

@@ -58,5 +58,6 @@ async def count_late_bookings(context: Context) -> None:
 TASKS = [
     ScheduledTask(reconcile_pending_payments),
     ScheduledTask(dispute_unconfirmed_payments),
+    ScheduledTask(count_late_bookings, daily_at=time(0, 1)),
     ScheduledTask(send_late_payment_reminders, daily_at=time(8)),
 ]

@@ -23,9 +23,10 @@ def _build_table(
     note: str | None = None,
 ) -> Table:
     """Put the worker's name and work in front of `columns` and of each row's values."""
+    period = format_period(language, report.start_date, report.end_date)
     return Table(
         name=translate(language, name_key),
-        subtitle=f"{report.site_name}, {format_period(language, report.start_date, report.end_date)}",
+        subtitle=f"{report.site_name}, {period}",
         columns=[
             Column(translate(language, "report.worker"), width=26),
             Column(translate(language, "receipt.work")),
