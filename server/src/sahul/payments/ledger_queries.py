@@ -40,6 +40,7 @@ async def fetch_ledger_page(
         Attendance.mark,
         cast(null(), Payment.method.type).label("method"),
         cast(null(), Payment.status.type).label("status"),
+        cast(null(), Payment.failure_reason.type).label("failure_reason"),
         wage.label("amount"),
         wage.label("balance_change"),
     ).where(Attendance.booking_id == booking.id, Attendance.mark.is_not(None))
@@ -50,6 +51,7 @@ async def fetch_ledger_page(
         null(),
         Payment.method,
         Payment.status,
+        Payment.failure_reason,
         Payment.amount,
         case((Payment.status == PaymentStatus.PAID, -Payment.amount), else_=0),
     ).where(Payment.booking_id == booking.id, Payment.status != PaymentStatus.CREATED)

@@ -26,6 +26,7 @@ async def get_receipt_response(
         *Receipt.__table__.columns,
         Payment.booking_id,
         Payment.method,
+        Payment.failure_reason,
         WorkerUser.display_name.label("worker_name"),
         SeekerUser.display_name.label("seeker_name"),
         func.concat(f"{context.settings.public_url}/r/", Receipt.public_token).label(

@@ -119,6 +119,7 @@ class SiteWages(Schema):
     name: str
     amount_due: int
     due_count: int
+    worker_count: int
     payable_amount: int
     payable_count: int
     overdue_count: int
@@ -145,6 +146,7 @@ class LedgerEntry(Schema):
     mark: Mark | None
     method: PaymentMethod | None
     status: PaymentStatus | None
+    failure_reason: FailureReason | None
     amount: int
     # Earned less paid after this entry; negative for an advance.
     balance: int
@@ -157,6 +159,7 @@ class ReceiptResponse(Schema):
     amount: int
     method: PaymentMethod
     status: PaymentStatus
+    failure_reason: FailureReason | None
     paid_at: dt.datetime
     worker_name: DisplayName
     seeker_name: DisplayName

@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import QueryView from "@/components/QueryView";
+import Screen from "@/components/Screen";
+import SkeletonList from "@/components/SkeletonList";
+import {
+  PaySheet,
+  PaymentActions,
+  PaymentDetails,
+  PaymentSuccess,
+  usePayment,
+} from "@/features/payments";
+
+export default function PaymentScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const query = usePayment(id);
+  const [isPaying, setIsPaying] = useState(false);
+  const payment = query.data;
+
+  return (
+    <Screen
+      title={t("payments.payment")}
+      back
+      onRefresh={query.refetch}
+      footer={payment && <PaymentActions payment={payment} onPayAgain={() => setIsPaying(true)} />}
+    >
+      <QueryView query={query} skeleton={<SkeletonList count={2} />}>
+        {() => (
+          <>
+            <PaymentDetails payment={payment} />
+            <PaymentSuccess payment={payment} />
+          </>
+        )}
+      </QueryView>
+      {isPaying ? (
+        <PaySheet
+          bookingId={payment.bookingId}
+          workerName={payment.workerName}
+          onClose={() => setIsPaying(false)}
+        />
+      ) : null}
+    </Screen>
+  );
+}

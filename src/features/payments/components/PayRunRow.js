@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+
+import Amount from "@/components/Amount";
+import Card from "@/components/Card";
+import Checkbox from "@/components/Checkbox";
+import ListRow from "@/components/ListRow";
+import { formatMoney } from "@/utils/money";
+
+import { describeDays } from "../lib/descriptions";
+import BalanceBadges from "./BalanceBadges";
+
+export default function PayRunRow({ balance, isSelected, onChange }) {
+  const { t } = useTranslation();
+  const settledAmount = balance.paidAmount + balance.pendingAmount;
+  const arithmetic = [describeDays(balance, t), settledAmount && formatMoney(settledAmount)];
+
+  return (
+    <Card gap="xs">
+      <Checkbox
+        label={`${balance.workerName}, ${formatMoney(balance.payableAmount)}`}
+        value={isSelected}
+        onChange={onChange}
+      >
+        <ListRow
+          title={balance.workerName}
+          subtitle={arithmetic.filter(Boolean).join(" − ")}
+          right={<Amount paise={balance.payableAmount} color={isSelected ? "text" : "muted"} />}
+        />
+      </Checkbox>
+      <BalanceBadges balance={balance} />
+    </Card>
+  );
+}

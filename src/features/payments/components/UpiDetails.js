@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import QRCode from "react-native-qrcode-svg";
+
+import Amount from "@/components/Amount";
+import Button from "@/components/Button";
+import Card from "@/components/Card";
+import Column from "@/components/Column";
+import ListRow from "@/components/ListRow";
+import Notice from "@/components/Notice";
+import { showToast } from "@/components/toast";
+import { useServices } from "@/services/ServicesContext";
+
+import { buildUpiUri } from "../lib/upi";
+
+const QR_CODE_SIZE = 168;
+
+/** Shows where to send `amount`. There is no pay link: banks often decline those to personal IDs. */
+export default function UpiDetails({ wages: { upiId, workerName }, amount }) {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+
+  async function copyUpiId() {
+    await clipboard.copyText(upiId);
+    showToast(t("payments.upi.copied"));
+  }
+
+  return (
+    <>
+      <Amount paise={amount} variant="moneyHero" align="center" />
+      {upiId ? (
+        <>
+          <Column align="center" accessible role="img" aria-label={t("payments.upi.qrCode")}>
+            <QRCode value={buildUpiUri(upiId, workerName, amount)} size={QR_CODE_SIZE} />
+          </Column>
+          <Card variant="inset">
+            <ListRow
+              title={upiId}
+              right={
+                <Button
+                  label={t("payments.upi.copy")}
+                  icon="copy"
+                  variant="tonal"
+                  size="small"
+                  onPress={copyUpiId}
+                />
+              }
+            />
+          </Card>
+        </>
+      ) : (
+        <Notice tone="amber" message={t("payments.upi.missing", { name: workerName })} />
+      )}
+      <Notice message={t("payments.upi.instructions")} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+
+import DetailRow from "@/components/DetailRow";
+import { formatMoney } from "@/utils/money";
+
+import { formatDeduction } from "../lib/descriptions";
+
+/** The lines that lead from a booking's days to its balance. */
+export default function WageArithmetic({ balance }) {
+  const { t } = useTranslation();
+  const { presentDays, halfDays, pendingAmount } = balance;
+
+  return (
+    <>
+      <DetailRow
+        label={`${t("payments.fullDays", { count: presentDays })} × ${formatMoney(balance.ratePerDay)}`}
+        value={formatMoney(balance.presentAmount)}
+      />
+      {halfDays ? (
+        <DetailRow
+          label={`${t("payments.halfDays", { count: halfDays })} × ${formatMoney(balance.halfDayRate)}`}
+          value={formatMoney(balance.halfAmount)}
+        />
+      ) : null}
+      <DetailRow label={t("payments.paidSoFar")} value={formatDeduction(balance.paidAmount)} />
+      {pendingAmount ? (
+        <DetailRow
+          label={t("payments.tabs.pending")}
+          value={formatMoney(pendingAmount)}
+          color="warning"
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as ReceiptCard } from "./components/ReceiptCard";
+export { useReceipt, useShareReceipt } from "./hooks/useReceipt";
