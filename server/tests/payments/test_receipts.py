@@ -8,6 +8,7 @@ from pypdf import PdfReader
 from sqlalchemy import update
 
 from sahul.core.clock import INDIA
+from sahul.payments.erasure import erase_user_data
 from sahul.payments.models import ReceiptCounter
 from sahul.users.models import User
 from tests.payments.helpers import create_payment, get_json, pay_and_confirm, send_outcome
@@ -137,3 +138,15 @@ async def test_the_pdf_is_in_the_readers_language(seeker, worker, booking):
     payment = await pay_and_confirm(seeker, worker, booking)
 
     assert "नकद" in (await read_pdf(worker, payment, language="hi")).extract_text()
+
+
+async def test_erasing_a_seeker_removes_the_site_name_and_keeps_the_amount(
+    runtime, seeker, worker, booking
+):
+    payment = await pay_and_confirm(seeker, worker, booking)
+    async with runtime.open_context() as context:
+        await erase_user_data(context, seeker.id)
+
+    receipt = await get_receipt(worker, payment)
+
+    assert (receipt["siteName"], receipt["amount"]) == ("—", 360_000)

@@ -14,9 +14,9 @@ export default function PaymentsScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const { data: overview } = useWageOverview();
-  const [tab, setTab] = useState("due");
   const [balanceToPay, setBalanceToPay] = useState(null);
 
+  const tab = params.tab || "due";
   const siteId = params.siteId || undefined;
   const sites = overview?.sites ?? [];
   const totals = siteId ? sites.find((site) => site.id === siteId) : overview;
@@ -65,7 +65,13 @@ export default function PaymentsScreen() {
       title={t("payments.title")}
       scroll={false}
       right={sites.length > 1 && siteFilter}
-      toolbar={<WageTabs totals={totals} value={tab} onChange={setTab} />}
+      toolbar={
+        <WageTabs
+          totals={totals}
+          value={tab}
+          onChange={(value) => router.setParams({ tab: value })}
+        />
+      }
       footer={footerByTab[tab]}
     >
       <WageList

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import useApiMutation from "@/hooks/useApiMutation";
-import { useServices } from "@/services/ServicesContext";
+import useShareDownload from "@/hooks/useShareDownload";
 
 import receiptsApi from "../api/receiptsApi";
 
@@ -13,8 +12,5 @@ export function useReceipt(paymentId) {
 }
 
 export function useShareReceipt() {
-  const { files } = useServices();
-  return useApiMutation({
-    mutationFn: (receipt) => files.shareDownload(receiptsApi.getPdfDownload(receipt)),
-  });
+  return useShareDownload(receiptsApi.getPdfDownload);
 }

@@ -6,7 +6,7 @@ import DateField from "@/components/DateField";
 import SelectField from "@/components/SelectField";
 import { formatDateRange, getToday } from "@/utils/dates";
 
-import { getPresetPeriod } from "../lib/periods";
+import { getPresetPeriod, PERIOD_PRESETS } from "../lib/periods";
 import ReportCard from "./ReportCard";
 
 export default function ReportForm({ sites, initialSiteId }) {

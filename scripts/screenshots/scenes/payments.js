@@ -1,0 +1,97 @@
+import { createWorkedBookings } from "../../../test/e2e/support/wages";
+
+export const isSeeded = false;
+
+const STATES = ["loading", "error", "offline"];
+const OTHER_NAMES = ["Imran Ansari", "Venkata Satyanarayana Lakshmi Narasimham", "Lata More"];
+const WEEK = Array(6).fill("present");
+
+export async function setUp({ backend }) {
+  const seeker = await backend.createSeeker();
+  const site = await backend.createSite(seeker, { name: "Kothrud Heights" });
+  const shortJob = await backend.createJob(seeker);
+  const job = await backend.createJob(seeker, {
+    siteId: site.id,
+    slots: 10,
+    ratePerDay: 95_000,
+    endDate: backend.getDate(30),
+  });
+  const worker = await backend.createWorker({ name: "Suresh Yadav" });
+  const hires = [{ worker, job, marks: WEEK }];
+  for (const name of OTHER_NAMES) hires.push({ worker: await backend.createWorker({ name }), job });
+  hires.push({ worker: await backend.createWorker({ upiId: "meena.devi@okbank" }), job: shortJob });
+  const [booking, ...others] = await createWorkedBookings(backend, seeker, hires);
+  await backend.setClock(`${backend.getDate(6)}T10:00+05:30`);
+
+  async function createCheckout({ id: bookingId }, ...outcomes) {
+    const payment = await seeker.post("/payments", { bookingId });
+    for (const outcome of outcomes) {
+      await backend.post(`/dev/payments/${payment.providerRef}`, { outcome });
+    }
+    return payment;
+  }
+  const recordCash = (amount) =>
+    seeker.post("/payments", { bookingId: booking.id, method: "cash", amount });
+
+  const paid = await recordCash(200_000);
+  await worker.post(`/payments/${paid.id}/confirm`);
+  return {
+    seeker,
+    worker,
+    site,
+    booking,
+    paid,
+    record: await recordCash(100_000),
+    checkout: await createCheckout(others[0]),
+    failed: await createCheckout(others[1], "fail"),
+    refunded: await createCheckout(others[2], "succeed", "refund"),
+    emptySeeker: await backend.createSeeker(),
+  };
+}
+
+const getSeeker = ({ data }) => data.seeker;
+const getWorker = ({ data }) => data.worker;
+
+function openPaySheet({ page }) {
+  return page.getByRole("button", { name: "Meena Devi" }).click();
+}
+
+export default [
+  { name: "due", login: getSeeker, route: "/seeker/payments", states: STATES },
+  { name: "empty", login: ({ data }) => data.emptySeeker, route: "/seeker/payments" },
+  { name: "pay-sheet", login: getSeeker, route: "/seeker/payments", steps: openPaySheet },
+  {
+    name: "pay-advance",
+    login: getSeeker,
+    route: "/seeker/payments",
+    async steps({ page, t }) {
+      await openPaySheet({ page });
+      await page.getByText(t("payments.sheet.changeAmount")).click();
+      await page.getByLabel(t("payments.sheet.amount")).fill("4000");
+    },
+  },
+  {
+    name: "pay-upi",
+    login: getSeeker,
+    route: "/seeker/payments",
+    async steps({ page, t }) {
+      await openPaySheet({ page });
+      await page.getByRole("radio", { name: t("payments.sheet.method.upi") }).click();
+      await page.getByRole("button", { name: t("common.continue") }).click();
+    },
+  },
+  { name: "pending", login: getSeeker, route: "/seeker/payments?tab=pending" },
+  { name: "paid", login: getSeeker, route: "/seeker/payments?tab=settled" },
+  ...["checkout", "failed", "refunded", "record"].map((name) => ({
+    name,
+    login: getSeeker,
+    route: ({ data }) => `/payments/${data[name].id}`,
+  })),
+  { name: "confirm", login: getWorker, route: ({ data }) => `/payments/${data.record.id}` },
+  { name: "earnings", login: getWorker, route: "/earnings" },
+  { name: "ledger", login: getSeeker, route: ({ data }) => `/bookings/${data.booking.id}/ledger` },
+  { name: "receipt", login: getWorker, route: ({ data }) => `/receipts/${data.paid.id}` },
+  { name: "run-sites", login: getSeeker, route: "/payments/run" },
+  { name: "run", login: getSeeker, route: ({ data }) => `/payments/run?siteId=${data.site.id}` },
+  { name: "reports", login: getSeeker, route: "/reports" },
+];
