@@ -17,6 +17,7 @@ async def create_cash_payment(factory, booking):
         booking_id=booking.id,
         worker_id=booking.worker_id,
         seeker_id=booking.seeker_id,
+        site_id=booking.site_id,
         amount=30_000,
         method="cash",
         status="pending",

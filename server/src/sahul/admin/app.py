@@ -10,7 +10,19 @@ from starlette.exceptions import HTTPException
 from starlette.middleware.base import RequestResponseEndpoint
 
 from sahul.admin.labels import get_label
-from sahul.admin.pages import audit_log, overview, sign_in, tickets, users, verifications
+from sahul.admin.pages import (
+    audit_log,
+    chats,
+    disputes,
+    overview,
+    payouts,
+    reports,
+    sign_in,
+    tickets,
+    users,
+    verifications,
+    wage_rates,
+)
 from sahul.admin.rendering import redirect_to, render_page
 from sahul.admin.security import check_csrf_token, get_agent
 from sahul.core.context import Runtime
@@ -21,8 +33,13 @@ from sahul.core.translation import Language, request_language
 AGENT_ROUTERS = [
     overview.router,
     verifications.router,
+    disputes.router,
     tickets.router,
+    payouts.router,
+    reports.router,
+    chats.router,
     users.router,
+    wage_rates.router,
     audit_log.router,
 ]
 

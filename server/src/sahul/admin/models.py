@@ -24,7 +24,7 @@ class AuditAction(StrEnum):
     USER_LOOKED_UP = auto()
     USER_SUSPENDED = auto()
     SUSPENSION_LIFTED = auto()
-    WAGE_RATES_UPDATED = auto()
+    WAGE_RATE_UPDATED = auto()
 
 
 class AuditEntry(Base):

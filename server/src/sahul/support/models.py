@@ -58,7 +58,7 @@ class Ticket(Base):
     body: Mapped[str | None]
     reason: Mapped[DisputeReason | None]
     is_automatic: Mapped[bool] = mapped_column(server_default="false")
-    booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id"))
+    booking_id: Mapped[UUID | None] = mapped_column(ForeignKey("bookings.id"), index=True)
     payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
     date: Mapped[dt.date | None]
     created_at: Mapped[dt.datetime]

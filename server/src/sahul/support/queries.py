@@ -3,8 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, case, select
+from sqlalchemy import ColumnElement, Row, Select, and_, case, select
 
+from sahul.bookings.access import match_party
 from sahul.bookings.models import Booking
 from sahul.core.context import Context
 from sahul.core.errors import NotFoundError
@@ -18,25 +19,45 @@ from sahul.support.schemas import DisputedRecord, TicketMessageResponse, TicketR
 from sahul.support.subjects import get_subject
 from sahul.users.models import User
 
+_RECORD_COLUMNS = (
+    Site.name.label("site_name"),
+    User.display_name.label("other_party_name"),
+    Booking.amount_due,
+    Payment.amount.label("payment_amount"),
+)
+
+
+def _match_other_party(user_id: UUID) -> ColumnElement[bool]:
+    is_worker = Booking.worker_id == user_id
+    return User.id == case((is_worker, Booking.seeker_id), else_=Booking.worker_id)
+
 
 def _select_tickets(user_id: UUID) -> Select[*tuple[Any, ...]]:
-    other_party_id = case(
-        (Booking.worker_id == Ticket.user_id, Booking.seeker_id), else_=Booking.worker_id
-    )
     return (
-        select(
-            Ticket,
-            Site.name.label("site_name"),
-            User.display_name.label("other_party_name"),
-            Booking.amount_due,
-            Payment.amount.label("payment_amount"),
-        )
+        select(Ticket, *_RECORD_COLUMNS)
         .outerjoin(Booking, Booking.id == Ticket.booking_id)
         .outerjoin(Site, Site.id == Booking.site_id)
-        .outerjoin(User, User.id == other_party_id)
+        .outerjoin(User, _match_other_party(user_id))
         .outerjoin(Payment, Payment.id == Ticket.payment_id)
         .where(Ticket.user_id == user_id)
     )
+
+
+async def get_disputed_record(
+    context: Context, user_id: UUID, booking_id: UUID, payment_id: UUID | None
+) -> DisputedRecord:
+    statement = (
+        select(*_RECORD_COLUMNS)
+        .select_from(Booking)
+        .join(Site, Site.id == Booking.site_id)
+        .join(User, _match_other_party(user_id))
+        .outerjoin(Payment, and_(Payment.booking_id == Booking.id, Payment.id == payment_id))
+        .where(Booking.id == booking_id, match_party(user_id))
+    )
+    row = (await context.session.execute(statement)).first()
+    if row is None:
+        raise NotFoundError
+    return DisputedRecord.model_validate(row)
 
 
 def _build_ticket(row: Row[*tuple[Any, ...]]) -> TicketResponse:

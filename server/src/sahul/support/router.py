@@ -1,10 +1,15 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
+from fastapi import APIRouter, Query
+
+from sahul.account.router import router as account_router
 from sahul.auth.dependencies import CurrentMember
 from sahul.core.dependencies import PathId, RequestContext, RequestPage
 from sahul.core.schemas import Page
 from sahul.support import queries, service
 from sahul.support.schemas import (
+    DisputedRecord,
     TicketMessageRequest,
     TicketMessageResponse,
     TicketRequest,
@@ -12,6 +17,7 @@ from sahul.support.schemas import (
 )
 
 router = APIRouter(tags=["support"])
+router.include_router(account_router)
 
 
 @router.get("/tickets")
@@ -57,3 +63,14 @@ async def create_ticket_message(
 ) -> TicketMessageResponse:
     message = await service.add_user_message(context, user.id, ticket_id, body)
     return TicketMessageResponse.model_validate(message)
+
+
+@router.get("/bookings/{id}/disputed-record")
+async def get_disputed_record(
+    context: RequestContext,
+    user: CurrentMember,
+    booking_id: PathId,
+    payment_id: Annotated[UUID | None, Query(alias="paymentId")] = None,
+) -> DisputedRecord:
+    """Show the record that a new dispute about this booking would carry."""
+    return await queries.get_disputed_record(context, user.id, booking_id, payment_id)

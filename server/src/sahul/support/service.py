@@ -1,5 +1,6 @@
 """Tickets and their conversations."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, select, update
@@ -7,10 +8,12 @@ from sqlalchemy import ColumnElement, exists, select, update
 from sahul.bookings.access import get_booking
 from sahul.core.context import Context
 from sahul.core.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
+from sahul.core.idempotency import insert_once
 from sahul.core.rate_limits import consume_rate_limit
 from sahul.notifications.models import Category
 from sahul.notifications.service import notify_users
 from sahul.payments.models import Payment
+from sahul.rewards.wallet import get_wallet_totals
 from sahul.support.mail import get_mail_due_time, request_ticket_mails
 from sahul.support.models import DisputeReason, Ticket, TicketKind, TicketMessage, TicketStatus
 from sahul.support.schemas import TicketMessageRequest, TicketRequest
@@ -37,89 +40,85 @@ def set_ticket_status(context: Context, ticket: Ticket, status: TicketStatus) ->
     context.publish_change([ticket.user_id], "tickets")
 
 
-async def _attach_disputed_record(context: Context, ticket: Ticket, request: TicketRequest) -> None:
+async def _resolve_disputed_record(
+    context: Context, user_id: UUID, request: TicketRequest
+) -> dict[str, Any]:
+    """Return the columns of a dispute about the record that `request` names."""
     booking_id = request.booking_id
+    reason = DisputeReason.ATTENDANCE_WRONG if request.date else DisputeReason.BOOKING_WRONG
     if request.payment_id:
         payment = await context.session.get(Payment, request.payment_id)
         if payment is None or booking_id not in (None, payment.booking_id):
             raise NotFoundError
-        booking_id = payment.booking_id
+        booking_id, reason = payment.booking_id, DisputeReason.PAYMENT_WRONG
     if booking_id is None:
         raise InvalidInputError("field_required", field="bookingId")
 
-    booking = await get_booking(context, ticket.user_id, booking_id)
+    booking = await get_booking(context, user_id, booking_id)
     if request.date and not booking.start_date <= request.date <= booking.end_date:
         raise InvalidInputError("dispute_date_outside_booking", field="date")
-
-    ticket.kind = TicketKind.DISPUTE
-    ticket.booking_id, ticket.payment_id, ticket.date = booking.id, request.payment_id, request.date
-    if request.payment_id:
-        ticket.reason = DisputeReason.PAYMENT_WRONG
-    elif request.date:
-        ticket.reason = DisputeReason.ATTENDANCE_WRONG
-    else:
-        ticket.reason = DisputeReason.BOOKING_WRONG
+    return {
+        "kind": TicketKind.DISPUTE,
+        "reason": reason,
+        "booking_id": booking_id,
+        "payment_id": request.payment_id,
+        "date": request.date,
+    }
 
 
-async def _check_can_redeem(context: Context, user: User) -> None:
+async def _check_can_redeem(context: Context, user: User, ticket_id: UUID) -> None:
     if user.role != Role.WORKER:
         raise ForbiddenError("wrong_role")
-    has_open_request = exists().where(
+    has_other_request = exists().where(
         Ticket.user_id == user.id,
+        Ticket.id != ticket_id,
         Ticket.kind == TicketKind.REDEEM,
         Ticket.status != TicketStatus.CLOSED,
     )
-    if await context.session.scalar(select(has_open_request)):
+    if await context.session.scalar(select(has_other_request)):
         raise ConflictError("redeem_already_requested")
+    if (await get_wallet_totals(context, user.id)).balance == 0:
+        raise ConflictError("redeem_wallet_empty")
 
 
 async def create_ticket(context: Context, user_id: UUID, request: TicketRequest) -> None:
     user = await lock_user(context, user_id)
-    if existing_ticket := await context.session.get(Ticket, request.id):
-        if existing_ticket.user_id != user_id:
-            raise ConflictError("ticket_id_taken")
-        return
+    await consume_rate_limit(context, "ticket", user_id)
+    columns: dict[str, Any] = {"kind": request.kind}
+    if request.kind == TicketKind.REDEEM:
+        await _check_can_redeem(context, user, request.id)
+    elif not request.body:
+        raise InvalidInputError("field_required", field="body")
+    elif request.kind == TicketKind.DISPUTE or request.booking_id or request.payment_id:
+        columns = await _resolve_disputed_record(context, user_id, request)
 
-    ticket = Ticket(
-        id=request.id,
-        user_id=user_id,
-        kind=request.kind,
+    await insert_once(
+        context,
+        Ticket,
+        request.id,
+        {"user_id": user_id},
         subject=request.subject or None,
         body=request.body or None,
         created_at=context.now,
         updated_at=context.now,
         mail_due_at=get_mail_due_time(context),
+        **columns,
     )
-    if request.kind == TicketKind.REDEEM:
-        await _check_can_redeem(context, user)
-    elif not request.body:
-        raise InvalidInputError("field_required", field="body")
-    elif request.kind == TicketKind.DISPUTE or request.booking_id or request.payment_id:
-        await _attach_disputed_record(context, ticket, request)
-
-    await consume_rate_limit(context, "ticket", user_id)
-    context.session.add(ticket)
     await request_ticket_mails(context)
 
 
 async def _store_message(
     context: Context, ticket: Ticket, sender_id: UUID, request: TicketMessageRequest
 ) -> tuple[TicketMessage, bool]:
-    """Return the message, and whether it is new; a retry finds the one already stored."""
-    if message := await context.session.get(TicketMessage, request.id):
-        if (message.ticket_id, message.sender_id) != (ticket.id, sender_id):
-            raise ConflictError("ticket_id_taken")
-        return message, False
-    message = TicketMessage(
-        id=request.id,
-        ticket_id=ticket.id,
-        sender_id=sender_id,
+    return await insert_once(
+        context,
+        TicketMessage,
+        request.id,
+        {"ticket_id": ticket.id, "sender_id": sender_id},
         is_from_agent=sender_id != ticket.user_id,
         body=request.body,
         created_at=context.now,
     )
-    context.session.add(message)
-    return message, True
 
 
 async def add_user_message(

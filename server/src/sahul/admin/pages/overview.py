@@ -7,8 +7,10 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 
 from sahul.admin.models import AuditEntry
 from sahul.admin.pages.audit_log import select_entries
+from sahul.admin.pages.reports import IS_UNRESOLVED
 from sahul.admin.pages.verifications import IS_WAITING
 from sahul.admin.rendering import render_page
+from sahul.chat.models import ChatReport
 from sahul.core.context import Context
 from sahul.core.dependencies import RequestContext
 from sahul.support.models import Ticket, TicketKind, TicketStatus
@@ -51,6 +53,7 @@ async def show_overview(request: Request, context: RequestContext) -> Response:
         await _measure_ticket_queue(context, "disputes", TicketKind.DISPUTE),
         await _measure_ticket_queue(context, "tickets", TicketKind.QUESTION),
         await _measure_ticket_queue(context, "payouts", TicketKind.REDEEM),
+        await _measure_queue(context, "reports", ChatReport.created_at, IS_UNRESOLVED),
     ]
     recent_entries = await context.session.execute(
         select_entries().order_by(AuditEntry.id.desc()).limit(RECENT_ENTRY_COUNT)

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Form, Request, Response
 from sqlalchemy import select
 
-from sahul.admin.audit import record_action
+from sahul.admin.audit import record_ticket_action
 from sahul.admin.models import AuditAction
 from sahul.admin.rendering import redirect_to, render_page
 from sahul.admin.security import CurrentAgent
@@ -106,7 +106,7 @@ async def reply_to_ticket(
     status = TicketStatus.CLOSED if form.closes_ticket else TicketStatus.ANSWERED
     action = AuditAction.TICKET_CLOSED if form.closes_ticket else AuditAction.TICKET_ANSWERED
     await service.add_agent_reply(context, agent.id, ticket, form, status)
-    record_action(context, agent.id, action, user_id=ticket.user_id, ticket_id=ticket.id)
+    record_ticket_action(context, agent.id, action, ticket)
     return redirect_to_ticket(ticket, action)
 
 
@@ -115,5 +115,5 @@ async def close_ticket(context: RequestContext, agent: CurrentAgent, ticket_id: 
     ticket = await service.lock_ticket(context, ticket_id)
     service.set_ticket_status(context, ticket, TicketStatus.CLOSED)
     action = AuditAction.TICKET_CLOSED
-    record_action(context, agent.id, action, user_id=ticket.user_id, ticket_id=ticket.id)
+    record_ticket_action(context, agent.id, action, ticket)
     return redirect_to(f"/{SECTION_BY_KIND[ticket.kind]}", action)

@@ -10,39 +10,37 @@ function showError(form, message) {
 async function postForm(form, submitter) {
   const body = new URLSearchParams(new FormData(form, submitter));
   const response = await fetch(form.getAttribute("action"), { method: "POST", body });
-  if (response.redirected) {
-    location.assign(response.url);
+  const page = new DOMParser().parseFromString(await response.text(), "text/html");
+  if (!response.ok) {
+    showError(form, page.getElementById("error-message")?.textContent ?? FAILURE_MESSAGE);
     return;
   }
-  const page = new DOMParser().parseFromString(await response.text(), "text/html");
-  if (response.ok) {
-    document.querySelector("main").replaceWith(page.querySelector("main"));
-    document.querySelector("[autofocus]")?.focus();
-  } else {
-    showError(form, page.getElementById("error-message")?.textContent ?? FAILURE_MESSAGE);
-  }
-  document.body.ariaBusy = "false";
+  // Navigating would load the page again, and log what it shows a second time.
+  if (response.redirected) history.pushState(null, "", response.url);
+  document.title = page.title;
+  document.body = page.body;
+  window.scrollTo(0, 0);
+  document.querySelector("[autofocus]")?.focus();
 }
+
+window.addEventListener("popstate", () => location.reload());
 
 document.addEventListener("submit", async (event) => {
   const form = event.target;
   if (form.method !== "post") return;
   event.preventDefault();
   if (document.body.ariaBusy === "true") return;
-  if (form.dataset.confirmation && !confirm(form.dataset.confirmation)) return;
+  const confirmation = event.submitter?.dataset.confirmation;
+  if (confirmation && !confirm(confirmation)) return;
 
   document.body.ariaBusy = "true";
   try {
     await postForm(form, event.submitter);
   } catch {
     showError(form, FAILURE_MESSAGE);
+  } finally {
     document.body.ariaBusy = "false";
   }
-});
-
-// The Back button can restore a page as it was when a form left it.
-window.addEventListener("pageshow", () => {
-  document.body.ariaBusy = "false";
 });
 
 document.addEventListener("click", (event) => {

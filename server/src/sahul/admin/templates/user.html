@@ -66,11 +66,11 @@
           <button class="button">Lift suspension</button>
         {% endcall %}
       {% elif not user.deleted_at and user.id != agent.id %}
-        {% call ui.form("/users/%s/suspend"|format(user.id), class="card stack", confirmation="Suspend %s?"|format(user|name)) %}
+        {% call ui.form("/users/%s/suspend"|format(user.id), class="card stack") %}
           <h2>Suspend this account</h2>
           <p class="muted">The user is signed out and cannot sign in. Open jobs close and applications are withdrawn. Bookings and wages stay.</p>
           {{ ui.text_area("reason", "Reason") }}
-          <button class="button danger">Suspend</button>
+          <button class="button danger" data-confirmation="Suspend {{ user|name }}?">Suspend</button>
         {% endcall %}
       {% endif %}
     </div>

@@ -1208,6 +1208,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_tickets_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tickets")),
     )
+    op.create_index(op.f("ix_tickets_booking_id"), "tickets", ["booking_id"], unique=False)
     op.create_index(
         op.f("ix_tickets_kind_status_updated_at_id"),
         "tickets",
@@ -1257,7 +1258,7 @@ def upgrade() -> None:
                 "user_looked_up",
                 "user_suspended",
                 "suspension_lifted",
-                "wage_rates_updated",
+                "wage_rate_updated",
                 name="auditaction",
                 native_enum=False,
                 length=32,

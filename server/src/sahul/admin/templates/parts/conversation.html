@@ -1,20 +1,14 @@
 {% import "parts/macros.html" as ui with context %}
-{% macro bubble(sender, body, created_at, is_own=false) %}
-  <li class="bubble {{ 'own' if is_own }}">
-    <p class="user-text">{{ body or "Erased with the account." }}</p>
-    <small>{{ sender|name }} · {{ created_at|moment }}</small>
-  </li>
-{% endmacro %}
 <section class="card stack" aria-label="Conversation">
   <h2>Conversation with {{ user|name }}</h2>
   <ol class="messages">
     {% if ticket.body %}
-      {{ bubble(user, ticket.body, ticket.created_at) }}
+      {{ ui.bubble(user, ticket.body, ticket.created_at) }}
     {% else %}
       <li><small>Opened {{ "by Sahul " if ticket.is_automatic }}on {{ ticket.created_at|moment }}.</small></li>
     {% endif %}
     {% for row in messages %}
-      {{ bubble(row.User, row.TicketMessage.body, row.TicketMessage.created_at, row.TicketMessage.is_from_agent) }}
+      {{ ui.bubble(row.User, row.TicketMessage.body, row.TicketMessage.created_at, row.TicketMessage.is_from_agent) }}
     {% endfor %}
   </ol>
   {{ ui.pager(next_cursor, "Earlier messages", "Latest messages") }}

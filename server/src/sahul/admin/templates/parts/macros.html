@@ -41,12 +41,12 @@
       <h1>{{ title }}</h1>
       {% if subtitle %}<p class="muted">{{ subtitle }}</p>{% endif %}
     </div>
-    {% if caller %}{{ caller() }}{% endif %}
+    {% if caller is defined %}{{ caller() }}{% endif %}
   </header>
 {% endmacro %}
 
-{% macro form(action, class="stack", confirmation=none) %}
-  <form method="post" action="/admin{{ action }}" class="{{ class }}" {% if confirmation %}data-confirmation="{{ confirmation }}"{% endif %}>
+{% macro form(action, class="stack") %}
+  <form method="post" action="/admin{{ action }}" class="{{ class }}">
     <input type="hidden" name="csrfToken" value="{{ csrf_token }}">
     {{ caller() }}
     <p class="notice red" role="alert" hidden></p>
@@ -73,16 +73,26 @@
   </div>
 {% endmacro %}
 
-{% macro pager(next_cursor, next_label="Next page", first_label="First page") %}
-  {% set url = request.url.remove_query_params(["cursor", "done"]) %}
-  {% if next_cursor or "cursor" in request.query_params %}
+{% macro pager(next_cursor, next_label="Next page", first_label="First page", parameter="cursor") %}
+  {% set url = request.url.remove_query_params([parameter, "done"]) %}
+  {% if next_cursor or parameter in request.query_params %}
     <nav class="row" aria-label="Pages">
-      {% if "cursor" in request.query_params %}
+      {% if parameter in request.query_params %}
         <a class="button secondary small" href="?{{ url.query }}">{{ first_label }}</a>
       {% endif %}
       {% if next_cursor %}
-        <a class="button secondary small" href="?{{ url.include_query_params(cursor=next_cursor).query }}">{{ next_label }}</a>
+        <a class="button secondary small" href="?{{ url.include_query_params(**{parameter: next_cursor}).query }}">{{ next_label }}</a>
       {% endif %}
     </nav>
   {% endif %}
+{% endmacro %}
+
+{% macro bubble(sender, body, created_at, is_own=false, photo_id=none) %}
+  <li class="bubble {{ 'own' if is_own }}">
+    {% if photo_id %}
+      <a href="/admin/chat-photos/{{ photo_id }}" target="_blank"><img src="/admin/chat-photos/{{ photo_id }}" alt="Photo from {{ sender|name }}"></a>
+    {% endif %}
+    <p class="user-text">{{ body if body or photo_id else "Erased with the account." }}</p>
+    <small>{{ sender|name }} · {{ created_at|moment }}</small>
+  </li>
 {% endmacro %}

@@ -1,0 +1,33 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import Card from "@/components/Card";
+import ListRow from "@/components/ListRow";
+import Notice from "@/components/Notice";
+import useMe from "@/hooks/useMe";
+
+import TicketFormScreen from "./TicketFormScreen";
+
+export default function RedeemScreen() {
+  const { t } = useTranslation();
+  const upiId = useMe().workerProfile?.upiId;
+
+  return (
+    <TicketFormScreen
+      title={t("support.redeemTitle")}
+      bodyLabel={t("support.noteLabel")}
+      buildRequest={({ body }) => ({ kind: "redeem", body })}
+    >
+      <Notice tone="green" icon="wallet" message={t("support.redeemMessage")} />
+      <Card onPress={() => router.push("/profile")}>
+        <ListRow
+          icon="qr-code"
+          tone="violet"
+          title={t("support.payoutAccount")}
+          subtitle={upiId ?? t("support.addUpiId")}
+          chevron
+        />
+      </Card>
+    </TicketFormScreen>
+  );
+}

@@ -1,0 +1,9 @@
+export { default as AnswerList } from "./components/AnswerList";
+export { default as DisputeScreen } from "./components/DisputeScreen";
+export { default as QuestionScreen } from "./components/QuestionScreen";
+export { default as RedeemScreen } from "./components/RedeemScreen";
+export { default as TicketConversation } from "./components/TicketConversation";
+export { default as TicketList } from "./components/TicketList";
+export { default as TicketStatusBadge } from "./components/TicketStatusBadge";
+export { default as useTicket } from "./hooks/useTicket";
+export { default as useTicketReply } from "./hooks/useTicketReply";
