@@ -3,4 +3,3 @@ export { default as BookingScreen } from "./components/BookingScreen";
 export { default as BookingView } from "./components/BookingView";
 export { default as TodayCard } from "./components/TodayCard";
 export { default as UpcomingBookings } from "./components/UpcomingBookings";
-export { default as useBooking } from "./hooks/useBooking";

@@ -59,4 +59,4 @@ async def check_in(
 
 @router.get("/me/schedule")
 async def get_schedule(context: RequestContext, worker: CurrentWorker) -> ScheduleResponse:
-    return await queries.get_schedule(context, worker.id)
+    return await queries.get_schedule(context, worker)

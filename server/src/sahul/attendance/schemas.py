@@ -122,3 +122,4 @@ class ScheduleResponse(Schema):
     bookings: list[BookingDetail] = Field(description="Running and upcoming, earliest first.")
     today_attendance: DayRecord | None
     check_in_limits: CheckInLimits
+    has_pending_rating: bool

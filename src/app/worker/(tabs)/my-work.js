@@ -2,9 +2,12 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import Button from "@/components/Button";
+import Card from "@/components/Card";
 import Screen from "@/components/Screen";
 import SegmentedControl from "@/components/SegmentedControl";
+import { ApplicationList } from "@/features/applications";
 import { BookingList } from "@/features/bookings";
+import { AvailabilitySwitch } from "@/features/directory";
 import { RatingPrompt } from "@/features/ratings";
 
 const TABS = ["current", "applications", "past"];
@@ -13,6 +16,11 @@ export default function MyWorkRoute() {
   const { t } = useTranslation();
   const parameters = useLocalSearchParams();
   const tab = TABS.includes(parameters.tab) ? parameters.tab : TABS[0];
+  const availability = (
+    <Card>
+      <AvailabilitySwitch />
+    </Card>
+  );
 
   return (
     <Screen
@@ -36,7 +44,8 @@ export default function MyWorkRoute() {
       }
       scroll={false}
     >
-      {tab === "current" ? <BookingList period="current" /> : null}
+      {tab === "current" ? <BookingList period="current" header={availability} /> : null}
+      {tab === "applications" ? <ApplicationList /> : null}
       {tab === "past" ? <BookingList period="past" header={<RatingPrompt />} /> : null}
     </Screen>
   );

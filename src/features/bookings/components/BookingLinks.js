@@ -9,6 +9,8 @@ import { formatPhone } from "@/utils/phone";
 export default function BookingLinks({ booking, isSeeker }) {
   const { t } = useTranslation();
   const profilePath = isSeeker ? `/workers/${booking.workerId}` : `/seekers/${booking.seekerId}`;
+  const sitePath = isSeeker ? `/sites/${booking.siteId}` : `/sites/${booking.siteId}/progress`;
+  const canOpenSite = isSeeker || booking.status !== "cancelled";
 
   return (
     <ListGroup>
@@ -22,7 +24,7 @@ export default function BookingLinks({ booking, isSeeker }) {
         tone="blue"
         title={booking.siteName}
         subtitle={booking.siteAddress}
-        onPress={isSeeker ? () => router.push(`/sites/${booking.siteId}`) : undefined}
+        onPress={canOpenSite ? () => router.push(sitePath) : undefined}
       />
       {booking.teamName ? (
         <ListRow
