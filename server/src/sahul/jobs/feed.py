@@ -11,6 +11,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     Double,
     Integer,
@@ -18,6 +19,7 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     exists,
+    func,
     literal_column,
     select,
     tuple_,
@@ -41,6 +43,7 @@ from sahul.users.models import SeekerProfile, Skill
 TIERS = [(True, True), (True, False), (False, True), (False, False)]
 FIRST_PAGE_KEY = (-1, 0.0, UUID(int=0))
 
+_ZERO = literal_column("0", Integer)
 _ORIGIN = position.build_point(*(bindparam(axis, type_=Double) for axis in "xyz"))
 _CHORD = position.build_chord(_ORIGIN)
 
@@ -60,27 +63,35 @@ def calculate_match_score(
 
 
 def _select_tier(
-    tier_index: int, row_count: ColumnElement[int], *conditions: ColumnElement[bool]
-) -> Select[*tuple[Any, ...]]:
+    tier_index: int, row_count: ColumnElement[int], filters: list[ColumnElement[bool]]
+) -> CTE:
+    is_skill_match, is_featured = TIERS[tier_index]
     tier = literal_column(str(tier_index), Integer)
     after_tier = bindparam("after_tier", type_=Integer)
     after_key = tuple_(
         after_tier, bindparam("after_chord", type_=Double), bindparam("after_id", type_=Uuid)
     )
+    is_match = position.match_within(
+        _ORIGIN,
+        bindparam("max_chord", type_=Double),
+        Job.role == bindparam("skill") if is_skill_match else Job.role != bindparam("skill"),
+        Job.end_date >= bindparam("today"),
+        tuple_(tier, _CHORD, Job.id) > after_key,
+        *filters,
+    )
     return (
         select(tier.label("tier"), _CHORD.label("chord"), Job.id)
         .where(
+            tier >= after_tier,
             # Literals, since a prepared statement's generic plan must match the partial indexes.
             Job.status == literal_column("'open'"),
-            Job.end_date >= bindparam("today"),
-            position.match_within(_ORIGIN, bindparam("max_chord", type_=Double)),
-            tier >= after_tier,
-            tuple_(tier, _CHORD, Job.id) > after_key,
-            *conditions,
+            Job.featured if is_featured else ~Job.featured,
+            is_match,
         )
         # Sorting by id here would defeat the index, so ties are kept and ordered afterwards.
         .order_by(_CHORD)
         .fetch(row_count, with_ties=True)
+        .cte(f"tier_{tier_index}")
     )
 
 
@@ -95,18 +106,16 @@ def _build_feed_query(
     if has_duration_type:
         filters.append(Job.duration_type == bindparam("duration_type"))
 
-    tier_queries = [
-        _select_tier(
-            tier_index,
-            limit,
-            Job.role == bindparam("skill") if is_skill_match else Job.role != bindparam("skill"),
-            Job.featured.expression if is_featured else ~Job.featured,
-            *filters,
-        )
-        for tier_index, (is_skill_match, is_featured) in enumerate(TIERS)
-        if is_skill_match in skill_matches
-    ]
-    candidates = union_all(*tier_queries).subquery()
+    # A tier fetches only the rows that the better tiers left missing, so a full page skips it.
+    tiers = []
+    missing_count: ColumnElement[int] = limit
+    for tier_index, (is_skill_match, _) in enumerate(TIERS):
+        if is_skill_match in skill_matches:
+            tier = _select_tier(tier_index, func.greatest(missing_count, _ZERO), filters)
+            tiers.append(select(tier))
+            missing_count -= select(func.count()).select_from(tier).scalar_subquery()
+
+    candidates = union_all(*tiers).subquery()
     page = select(candidates).order_by(*candidates.c).limit(limit).subquery()
     has_applied = exists().where(
         Application.worker_id == bindparam("worker_id"),

@@ -3,7 +3,7 @@
 from math import asin, cos, radians, sin
 from typing import Any
 
-from sqlalchemy import ColumnElement, Double, func
+from sqlalchemy import ColumnElement, Double, and_, false, func
 from sqlalchemy.dialects.postgresql import array
 
 from sahul.geo.distance import EARTH_RADIUS_METERS
@@ -37,7 +37,13 @@ def build_chord(origin: ColumnElement[Any]) -> ColumnElement[float]:
     return Job.position.op("<->", return_type=Double)(origin)
 
 
-def match_within(origin: ColumnElement[Any], max_chord: Number) -> ColumnElement[bool]:
+def match_within(
+    origin: ColumnElement[Any], max_chord: Number, *conditions: ColumnElement[bool]
+) -> ColumnElement[bool]:
+    """Match the jobs in range that meet `conditions`, for a query ordered by `build_chord`."""
     # The enclosing box is an index condition, so it ends the scan where few jobs are in range.
     is_in_box = Job.position.bool_op("<@")(func.cube_enlarge(origin, max_chord, 3))
-    return is_in_box & (build_chord(origin) <= max_chord)
+    # PostgreSQL estimates any box at 0.1% of the rows. With the other conditions it would expect
+    # too few rows to need the index's order, and sort a whole metro; coalesce hides them from it.
+    is_match = and_(build_chord(origin) <= max_chord, *conditions)
+    return is_in_box & func.coalesce(is_match, false())
