@@ -2,7 +2,6 @@
 
 import argparse
 import logging
-import signal
 
 from dev.app import DevSettings, create_dev_app, create_fake_adapters
 from dev.databases import drop_database, ensure_database
@@ -11,7 +10,7 @@ from dev.logins import LOGINS
 from dev.seed import seed_once
 from sahul.cli import run_command
 from sahul.core.logging import configure_logging
-from sahul.core.server import create_server
+from sahul.core.server import serve_app
 from sahul.migrations.runner import migrate_database
 
 
@@ -46,10 +45,7 @@ async def serve_dev_api(arguments: argparse.Namespace) -> None:
             await seed_once(app)
             print_logins()
         print(f"API: {settings.public_url}  Console: {settings.public_url}/admin", flush=True)
-        # uvicorn raises a handled signal again after its shutdown, which would skip the cleanup.
-        for signal_number in (signal.SIGINT, signal.SIGTERM):
-            signal.signal(signal_number, signal.SIG_IGN)
-        await create_server(app, settings.host, settings.port).serve()
+        await serve_app(app, settings.host, settings.port)
     finally:
         if arguments.drop_database:
             await drop_database(settings.database_url)

@@ -14,7 +14,7 @@ from sahul.core.clock import SystemClock
 from sahul.core.context import Adapters
 from sahul.core.database import check_connection
 from sahul.core.logging import configure_logging
-from sahul.core.server import create_server
+from sahul.core.server import serve_app
 from sahul.core.settings import Settings
 from sahul.core.translation import Language
 
@@ -109,4 +109,4 @@ async def serve_api(settings: ProductionSettings) -> None:
     await check_connection(settings.database_url)
     async with AsyncExitStack() as exit_stack:
         app = create_app(settings, create_adapters(settings, exit_stack))
-        await create_server(app, settings.host, settings.port).serve()
+        await serve_app(app, settings.host, settings.port)

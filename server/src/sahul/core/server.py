@@ -1,5 +1,7 @@
 """The HTTP server's configuration."""
 
+import signal
+
 import uvicorn
 from starlette.types import ASGIApp
 
@@ -8,7 +10,8 @@ SHUTDOWN_TIMEOUT_SECONDS = 20
 KEEP_ALIVE_SECONDS = 75
 
 
-def create_server(app: ASGIApp, host: str, port: int) -> uvicorn.Server:
+async def serve_app(app: ASGIApp, host: str, port: int) -> None:
+    """Serve until SIGINT or SIGTERM, finish the requests in flight, and return."""
     config = uvicorn.Config(
         app,
         host=host,
@@ -21,4 +24,7 @@ def create_server(app: ASGIApp, host: str, port: int) -> uvicorn.Server:
         # Compression doubles the memory of an idle socket.
         ws_per_message_deflate=False,
     )
-    return uvicorn.Server(config)
+    # uvicorn raises a handled signal again after its shutdown, which would skip all cleanup.
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        signal.signal(signal_number, signal.SIG_IGN)
+    await uvicorn.Server(config).serve()
