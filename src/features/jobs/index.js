@@ -13,6 +13,7 @@ export { default as JobSeekerCard } from "./components/JobSeekerCard";
 export { default as OwnJobCard } from "./components/OwnJobCard";
 export { default as SeekerJobList } from "./components/SeekerJobList";
 export { default as ShareJobButton } from "./components/ShareJobButton";
+export { default as useInviteWorker } from "./hooks/useInviteWorker";
 export { default as useJob } from "./hooks/useJob";
 export { default as useJobForm } from "./hooks/useJobForm";
 export { default as useOwnJobs } from "./hooks/useOwnJobs";

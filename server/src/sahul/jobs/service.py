@@ -135,3 +135,10 @@ async def move_site_jobs(context: Context, site: Site) -> None:
     await context.session.execute(
         update(Job).where(Job.site_id == site.id).values(lat=site.lat, lng=site.lng)
     )
+
+
+async def erase_user_data(context: Context, user_id: UUID) -> None:
+    """Erase the descriptions of a seeker's jobs, which often hold a name or a phone number."""
+    await context.session.execute(
+        update(Job).where(Job.seeker_id == user_id).values(description="")
+    )

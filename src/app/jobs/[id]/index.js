@@ -5,6 +5,7 @@ import Button from "@/components/Button";
 import QueryView from "@/components/QueryView";
 import Screen from "@/components/Screen";
 import { WorkerJobActions, WorkerJobNotices } from "@/features/applications";
+import { FollowButton } from "@/features/directory";
 import {
   JobAboutCard,
   JobManagementList,
@@ -47,7 +48,12 @@ export default function JobDetailScreen() {
           <>
             {job.workerView ? <WorkerJobNotices job={job} /> : null}
             <JobOverview job={job} />
-            {job.workerView ? <JobSeekerCard seeker={job.seeker} /> : null}
+            {job.workerView ? (
+              <JobSeekerCard
+                seeker={job.seeker}
+                action={<FollowButton seekerId={job.seeker.id} />}
+              />
+            ) : null}
             <JobAboutCard job={job} />
             {job.workerView ? null : <JobManagementList job={job} />}
           </>

@@ -1,6 +1,67 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { invalidateTopics } from "@/api/queryClient";
+import Avatar from "@/components/Avatar";
+import LevelBadge from "@/components/LevelBadge";
+import RatingLabel from "@/components/RatingLabel";
+import Row from "@/components/Row";
 import Screen from "@/components/Screen";
+import SectionHeader from "@/components/SectionHeader";
+import Touchable from "@/components/Touchable";
+import { useSchedule } from "@/features/attendance";
+import { TodayCard, UpcomingBookings } from "@/features/bookings";
+import { JobFeedList, useSearchFilters } from "@/features/jobs";
+import { NotificationBell, PushPermissionPrompt } from "@/features/notifications";
+import { VerificationBanner } from "@/features/profile";
+import { RatingPrompt } from "@/features/ratings";
 import useMe from "@/hooks/useMe";
 
+const HOME_TOPICS = ["me", "jobs", "bookings", "notifications", "ratings"];
+
 export default function WorkerHomeScreen() {
-  return <Screen title={useMe().name} />;
+  const { t } = useTranslation();
+  const { name, workerProfile } = useMe();
+  const [filters, updateFilters] = useSearchFilters();
+  // Comes with TodayCard's request, which spares RatingPrompt's on most days.
+  const { hasPendingRating } = useSchedule();
+
+  return (
+    <Screen
+      title={t("jobs.home.greeting", { name: name.split(" ")[0] })}
+      subtitle={
+        <Row wrap>
+          <LevelBadge level={workerProfile.level} />
+          <RatingLabel rating={workerProfile.mRating} suffix="+M" />
+        </Row>
+      }
+      left={
+        <Touchable aria-label={t("jobs.home.account")} onPress={() => router.push("/settings")}>
+          <Avatar name={name} size={48} />
+        </Touchable>
+      }
+      right={<NotificationBell />}
+      scroll={false}
+    >
+      <JobFeedList
+        filters={filters}
+        onFiltersChange={updateFilters}
+        onRefresh={() => invalidateTopics(HOME_TOPICS)}
+        header={
+          <>
+            <VerificationBanner />
+            <TodayCard />
+            <UpcomingBookings />
+            {hasPendingRating ? <RatingPrompt /> : null}
+            <PushPermissionPrompt />
+            <SectionHeader
+              title={t("jobs.home.jobsForYou")}
+              actionLabel={t("jobs.home.withinRadius", { radius: filters.radiusKm })}
+              onAction={() => router.navigate("/worker/search")}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
 }

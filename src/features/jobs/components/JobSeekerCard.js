@@ -2,17 +2,28 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import Card from "@/components/Card";
+import Column from "@/components/Column";
 import Notice from "@/components/Notice";
 import PersonRow from "@/components/PersonRow";
 import RatingLabel from "@/components/RatingLabel";
+import Row from "@/components/Row";
 
-export default function JobSeekerCard({ seeker }) {
+export default function JobSeekerCard({ seeker, action }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <PersonRow name={seeker.name} onPress={() => router.push(`/seekers/${seeker.id}`)}>
-        <RatingLabel rating={seeker.seekerRating} count={seeker.ratingCount} />
-      </PersonRow>
+      <Row>
+        <Column fill>
+          <PersonRow
+            name={seeker.name}
+            chevron={false}
+            onPress={() => router.push(`/seekers/${seeker.id}`)}
+          >
+            <RatingLabel rating={seeker.seekerRating} count={seeker.ratingCount} />
+          </PersonRow>
+        </Column>
+        {action}
+      </Row>
       {seeker.onTimePercent === null ? null : (
         <Notice
           tone={seeker.paysOnTime ? "green" : "grey"}
