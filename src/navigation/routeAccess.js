@@ -1,6 +1,19 @@
 const MEMBER_STAGES = ["worker", "seeker"];
 const ALL_STAGES = ["signedOut", "noRole", "agent", ...MEMBER_STAGES];
 
+const WORKER_PREFIXES = ["worker/", "profile/id-photo", "earnings", "wallet"];
+const SEEKER_PREFIXES = [
+  "seeker/",
+  "sites/",
+  "teams/",
+  "workers/",
+  "jobs/new",
+  "jobs/[id]/edit",
+  "jobs/[id]/applicants",
+  "payments/run",
+  "reports",
+];
+
 // The first matching prefix applies. A route that matches none is open to `MEMBER_STAGES`.
 const STAGES_BY_ROUTE_PREFIX = [
   ["index", ALL_STAGES],
@@ -10,9 +23,9 @@ const STAGES_BY_ROUTE_PREFIX = [
   ["onboarding/worker", ["noRole", "worker"]],
   ["onboarding/id-photo", ["worker"]],
   ["onboarding/", ["noRole"]],
-  ["profile/id-photo", ["worker"]],
-  ["worker/", ["worker"]],
-  ["seeker/", ["seeker"]],
+  ["sites/[id]/progress", MEMBER_STAGES],
+  ...WORKER_PREFIXES.map((prefix) => [prefix, ["worker"]]),
+  ...SEEKER_PREFIXES.map((prefix) => [prefix, ["seeker"]]),
   ["agent", ["agent"]],
 ];
 
