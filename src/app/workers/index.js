@@ -1,14 +1,16 @@
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Screen from "@/components/Screen";
 import SegmentedControl from "@/components/SegmentedControl";
-import { DEFAULT_FILTERS, NearbyWorkerList, PastWorkerList } from "@/features/directory";
+import { getInitialFilters, NearbyWorkerList, PastWorkerList } from "@/features/directory";
 
 export default function WorkersScreen() {
   const { t } = useTranslation();
+  const params = useLocalSearchParams();
   const [tab, setTab] = useState("nearby");
-  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const [filters, setFilters] = useState(getInitialFilters(params));
   const tabs = [
     { value: "nearby", label: t("directory.nearby") },
     { value: "past", label: t("directory.workedForYou") },

@@ -7,4 +7,4 @@ export { default as PastWorkerList } from "./components/PastWorkerList";
 export { default as SeekerSummary } from "./components/SeekerSummary";
 export { default as WorkerSummary } from "./components/WorkerSummary";
 export { useSeeker, useWorker, useWorkerHistory } from "./hooks/directoryQueries";
-export { DEFAULT_FILTERS } from "./lib/filters";
+export { getInitialFilters } from "./lib/filters";

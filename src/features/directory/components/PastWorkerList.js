@@ -7,10 +7,11 @@ import PagedList from "@/components/PagedList";
 import { formatDate } from "@/utils/dates";
 
 import { usePastWorkers } from "../hooks/directoryQueries";
+import RehireButton from "./RehireButton";
 import WorkerBadges from "./WorkerBadges";
 import WorkerRow from "./WorkerRow";
 
-export default function PastWorkerList({ renderAction }) {
+export default function PastWorkerList() {
   const { t } = useTranslation();
   const query = usePastWorkers();
 
@@ -25,7 +26,7 @@ export default function PastWorkerList({ renderAction }) {
             onPress={() => router.push(`/workers/${worker.id}`)}
           />
           <WorkerBadges worker={worker} />
-          {renderAction(worker)}
+          <RehireButton worker={worker} />
         </Card>
       )}
       empty={
