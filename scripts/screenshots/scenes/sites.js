@@ -43,6 +43,11 @@ export async function setUp({ backend }) {
   }
 
   const { job, bookings } = await hireCrew(backend, seeker, workers, { siteId: site.id });
+  await backend.createJob(seeker, {
+    siteId: otherSite.id,
+    startDate: backend.getDate(7),
+    endDate: backend.getDate(12),
+  });
   const applicant = await backend.createWorker({ name: "Ganesh Pawar" });
   await applicant.post(`/jobs/${job.id}/applications`);
   await workers[2].put("/me/availability", { available: false });

@@ -63,6 +63,16 @@ async def test_a_past_worker_is_offered_the_open_job_of_their_role(factory, seek
     assert past["rehireJob"]["id"] == str(job.id)
 
 
+async def test_a_past_worker_is_offered_no_job_that_overlaps_a_booking(factory, seeker, worker):
+    await complete_booking(factory, seeker, worker, 10)
+    await factory.create_job(seeker)
+    await factory.create_booking(await factory.create_job(await factory.create_seeker()), worker)
+
+    [past] = (await seeker.client.get("/me/past-workers")).json()["items"]
+
+    assert past["rehireJob"] is None
+
+
 async def test_following_twice_then_unfollowing_leaves_no_follow(seeker, worker):
     path = f"/seekers/{seeker.id}"
     await worker.client.put(f"{path}/follow")

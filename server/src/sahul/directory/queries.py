@@ -54,6 +54,17 @@ async def get_worker_card(context: Context, seeker_id: UUID, worker_id: UUID) ->
 
 async def list_past_workers(context: Context, seeker_id: UUID, page: PageQuery) -> Page[PastWorker]:
     """Each worker once, by the end of their last completed booking with the seeker."""
+    other_booking = aliased(Booking)
+    is_booked_then = (
+        exists()
+        .where(
+            other_booking.worker_id == Booking.worker_id,
+            other_booking.status != BookingStatus.CANCELLED,
+            other_booking.start_date <= Job.end_date,
+            other_booking.end_date >= func.greatest(Job.start_date, context.today),
+        )
+        .correlate_except(other_booking)
+    )
     rehire_job = (
         select(
             func.jsonb_build_object(
@@ -61,7 +72,12 @@ async def list_past_workers(context: Context, seeker_id: UUID, page: PageQuery) 
                 *("start_date", Job.start_date, "end_date", Job.end_date),
             )
         )
-        .where(Job.seeker_id == seeker_id, Job.status == JobStatus.OPEN, Job.role == Booking.role)
+        .where(
+            Job.seeker_id == seeker_id,
+            Job.status == JobStatus.OPEN,
+            Job.role == Booking.role,
+            ~is_booked_then,
+        )
         .order_by(Job.created_at.desc(), Job.id.desc())
         .limit(1)
     )

@@ -51,7 +51,7 @@ class PastWorker(WorkerCard):
     last_job_id: UUID
     last_worked_date: date
     rehire_job: RehireJob | None = Field(
-        description="The seeker's newest open job in the role that the worker last had."
+        description="The seeker's newest open job in the worker's last role, on free dates."
     )
 
 

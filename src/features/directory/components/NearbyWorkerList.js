@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Card from "@/components/Card";
 import Column from "@/components/Column";
 import EmptyState from "@/components/EmptyState";
+import MetaItem from "@/components/MetaItem";
 import PagedList from "@/components/PagedList";
 import SectionHeader from "@/components/SectionHeader";
 import { formatDistance } from "@/utils/distance";
@@ -26,17 +27,17 @@ export default function NearbyWorkerList({ filters, onFiltersChange }) {
   );
 
   function renderWorker({ item: worker, index }) {
-    const isClose = worker.distanceKm < MIN_SHOWN_DISTANCE_KM;
+    const distance =
+      worker.distanceKm < MIN_SHOWN_DISTANCE_KM
+        ? t("directory.nearby")
+        : formatDistance(worker.distanceKm);
     return (
       <Column gap="md">
         {index === firstOtherSkillIndex ? (
-          <SectionHeader title={t("directory.otherSkills")} />
+          <SectionHeader title={t("applications.otherSkills")} />
         ) : null}
         <Card onPress={() => router.push(`/workers/${worker.id}`)}>
-          <WorkerRow
-            worker={worker}
-            detail={isClose ? t("directory.nearby") : formatDistance(worker.distanceKm)}
-          />
+          <WorkerRow worker={worker} detail={<MetaItem icon="location" label={distance} />} />
           <WorkerBadges worker={worker} />
         </Card>
       </Column>

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
 import PagedList from "@/components/PagedList";
@@ -22,7 +23,11 @@ export default function PastWorkerList() {
         <Card>
           <WorkerRow
             worker={worker}
-            detail={t("directory.lastWorked", { date: formatDate(worker.lastWorkedDate) })}
+            detail={
+              <AppText variant="meta">
+                {t("directory.lastWorked", { date: formatDate(worker.lastWorkedDate) })}
+              </AppText>
+            }
             onPress={() => router.push(`/workers/${worker.id}`)}
           />
           <WorkerBadges worker={worker} />

@@ -14,14 +14,14 @@ export default function WorkerBadges({ worker, children }) {
       {children}
       {worker.canInvite ? <AvailabilityBadge available={worker.available} /> : null}
       {worker.isPriority ? (
-        <Badge tone="amber" icon="flash" label={t("directory.priority")} />
+        <Badge tone="amber" icon="flash" label={t("applications.priority")} />
       ) : null}
       {worker.level === "worker" ? null : <LevelBadge level={worker.level} />}
       {worker.hiredCount > 0 ? (
         <Badge
           tone="blue"
           icon="repeat"
-          label={t("directory.hiredCount", { count: worker.hiredCount })}
+          label={t("applications.workedForYou", { count: worker.hiredCount })}
         />
       ) : null}
     </Row>

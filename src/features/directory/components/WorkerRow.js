@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
 import Amount from "@/components/Amount";
-import AppText from "@/components/AppText";
 import PersonRow from "@/components/PersonRow";
 import RatingLabel from "@/components/RatingLabel";
 import Row from "@/components/Row";
@@ -15,13 +14,13 @@ export default function WorkerRow({ worker, detail, onPress }) {
       name={worker.name}
       verified={worker.verification === "verified"}
       subtitle={`${t(`common.skill.${worker.skill}`)} · ${experience}`}
-      right={<Amount paise={worker.dailyRate} label={t("directory.asks")} />}
+      right={<Amount paise={worker.dailyRate} label={t("applications.asks")} />}
       chevron={false}
       onPress={onPress}
     >
-      <Row wrap gap="xs">
+      <Row wrap>
         <RatingLabel rating={worker.mRating} />
-        <AppText variant="meta">{`· ${detail}`}</AppText>
+        {detail}
       </Row>
     </PersonRow>
   );

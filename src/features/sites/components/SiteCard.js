@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import Column from "@/components/Column";
+import MetaItem from "@/components/MetaItem";
 import ProgressBar from "@/components/ProgressBar";
 import Row from "@/components/Row";
 
@@ -23,6 +24,9 @@ export default function SiteCard({ site }) {
         </Column>
         <HeadcountBadge headcount={site.headcount} />
       </Row>
+      {site.isPositionConfirmed ? null : (
+        <MetaItem icon="location" color="warning" label={t("sites.position.set")} />
+      )}
       <ProgressBar percent={site.progressPct} label={t("sites.progress.title")} showPercent />
     </Card>
   );

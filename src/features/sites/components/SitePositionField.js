@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "@/components/Button";
 import Column from "@/components/Column";
 import Notice from "@/components/Notice";
+import SectionHeader from "@/components/SectionHeader";
 import { usePinCode } from "@/features/geo";
 import { PositionPicker } from "@/features/map";
 import { useServices } from "@/services/ServicesContext";
@@ -29,6 +30,7 @@ export default function SitePositionField({ control, hasMap }) {
 
   return (
     <Column gap="md">
+      <SectionHeader title={t("sites.position.title")} />
       {position ? (
         <Notice tone="green" message={t("sites.position.confirmed")} />
       ) : (

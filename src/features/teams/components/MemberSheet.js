@@ -66,7 +66,7 @@ export default function MemberSheet({ team, member, onClose }) {
       <ListRow
         icon="calendar"
         tone="green"
-        title={t("teams.openBooking")}
+        title={t("applications.openBooking")}
         onPress={() => router.push(`/bookings/${member.bookingId}`)}
       />
       <MutationRow
