@@ -77,7 +77,13 @@ class WorkerProfile(Base):
     __tablename__ = "worker_profiles"
     __table_args__ = (
         Index(
-            "ix_worker_profiles_search", "skill", "pin_code", "is_priority", "m_rating", "user_id"
+            "ix_worker_profiles_search",
+            "skill",
+            "pin_code",
+            "is_priority",
+            "m_rating",
+            "user_id",
+            postgresql_include=["available", "verification"],
         ),
         Index(
             "ix_worker_profiles_verification_queue",

@@ -352,6 +352,7 @@ def upgrade() -> None:
         "worker_profiles",
         ["skill", "pin_code", "is_priority", "m_rating", "user_id"],
         unique=False,
+        postgresql_include=["available", "verification"],
     )
     op.create_index(
         "ix_worker_profiles_verification_queue",
