@@ -28,7 +28,8 @@ async def get_store(user):
 
 
 async def get_priority_end(worker):
-    return datetime.fromisoformat((await get_store(worker))["priorityUntil"])
+    [boost] = (await get_store(worker))["runningBoosts"]
+    return datetime.fromisoformat(boost["expiresAt"])
 
 
 async def test_priority_listing_lasts_seven_days(worker, clock, run_tasks, fetch_all):

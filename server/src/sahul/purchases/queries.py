@@ -17,8 +17,10 @@ from sahul.users.models import WorkerProfile
 
 
 async def get_store(context: Context, buyer: Principal) -> StoreResponse:
-    priority_until = await context.session.scalar(
-        select(WorkerProfile.priority_until).where(WorkerProfile.user_id == buyer.id)
+    running_boosts = await context.session.execute(
+        select(Purchase.target_id, func.max(Purchase.expires_at).label("expires_at"))
+        .where(Purchase.user_id == buyer.id, Purchase.expires_at > context.now)
+        .group_by(Purchase.target_id)
     )
     pending_ids = await context.session.scalars(
         select(Purchase.id)
@@ -29,7 +31,7 @@ async def get_store(context: Context, buyer: Principal) -> StoreResponse:
         product=get_product(buyer),
         is_on_sale=context.adapters.billing is not None,
         duration_days=BOOST_DURATION.days,
-        priority_until=priority_until,
+        running_boosts=running_boosts.all(),
         pending_purchase_ids=list(pending_ids),
     )
 

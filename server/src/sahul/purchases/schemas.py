@@ -33,9 +33,14 @@ class PurchaseListItem(PurchaseResponse):
     is_expired: bool
 
 
+class RunningBoost(Schema):
+    target_id: UUID | None
+    expires_at: datetime
+
+
 class StoreResponse(Schema):
     product: Product = Field(description="The boost that the user's role can buy.")
     is_on_sale: bool
     duration_days: int
-    priority_until: datetime | None = Field(description="Set while a priority listing runs.")
+    running_boosts: list[RunningBoost]
     pending_purchase_ids: list[UUID] = Field(description="Paid boosts that wait for a job.")

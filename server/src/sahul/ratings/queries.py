@@ -51,7 +51,7 @@ def _build_subject(row: Any) -> RatingSubject:
         role=booking.role,
         start_date=booking.start_date,
         end_date=booking.end_date,
-        worked_days=booking.present_days + booking.half_days / 2,
+        worked_days=booking.worked_days,
         last_rating_date=get_last_rating_date(booking),
     )
 

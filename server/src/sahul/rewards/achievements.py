@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import distinct, exists, func, select
 
 from sahul.bookings.models import Booking, BookingStatus
+from sahul.rewards.standing import IS_WORKED_BOOKING
 from sahul.core.context import Context
 from sahul.core.types import PAISE_PER_RUPEE
 from sahul.ratings.models import RatingTally
@@ -39,9 +40,7 @@ async def get_career_totals(context: Context, worker_id: UUID) -> CareerTotals:
             func.coalesce(func.sum(Booking.earned_amount), 0),
             exists().where(RatingTally.user_id == worker_id, RatingTally.stars == 5),
         ).where(
-            Booking.worker_id == worker_id,
-            Booking.status == BookingStatus.COMPLETED,
-            Booking.earned_amount > 0,
+            Booking.worker_id == worker_id, IS_WORKED_BOOKING
         )
     )
     job_count, seeker_count, full_attendance_count, earned_amount, has_five_stars = result.one()

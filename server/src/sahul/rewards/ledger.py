@@ -106,7 +106,7 @@ def _build_source(row: Any) -> RewardSource | None:
         seeker_id=row.Booking.seeker_id,
         seeker_name=row.display_name,
         rate_per_day=row.Booking.rate_per_day,
-        worked_days=row.Booking.present_days + row.Booking.half_days / 2,
+        worked_days=row.Booking.worked_days,
         payment_methods=row.payment_methods or [],
     )
 

@@ -7,6 +7,7 @@ from sqlalchemy import Date, DateTime, case, cast, func, select
 
 from sahul.attendance.models import Attendance, Mark
 from sahul.bookings.models import Booking, BookingStatus
+from sahul.rewards.standing import IS_WORKED_BOOKING
 from sahul.core.context import Context
 from sahul.core.pagination import PageQuery, fetch_page
 from sahul.core.schemas import Page
@@ -85,7 +86,7 @@ async def list_work_history(
             Booking.role,
             Booking.start_date,
             Booking.end_date,
-            (Booking.present_days + Booking.half_days / 2).label("worked_days"),
+            Booking.worked_days.label("worked_days"),
             Booking.earned_amount,
             Rating.stars,
         )
@@ -95,9 +96,7 @@ async def list_work_history(
             Rating, (Rating.booking_id == Booking.id) & (Rating.from_user_id == Booking.seeker_id)
         )
         .where(
-            Booking.worker_id == worker_id,
-            Booking.status == BookingStatus.COMPLETED,
-            Booking.earned_amount > 0,
+            Booking.worker_id == worker_id, IS_WORKED_BOOKING
         )
     )
     rows, cursor = await fetch_page(

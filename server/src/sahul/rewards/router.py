@@ -1,4 +1,10 @@
+import asyncio
+
 from fastapi import APIRouter
+
+from sahul.core.translation import get_request_language
+from sahul.payments.receipt_router import PdfResponse
+from sahul.rewards.work_record import get_work_record, render_work_record
 
 from sahul.auth.dependencies import CurrentWorker
 from sahul.core.dependencies import RequestContext, RequestPage
@@ -19,6 +25,16 @@ async def list_own_work_history(
     context: RequestContext, worker: CurrentWorker, page: RequestPage
 ) -> Page[WorkHistoryItem]:
     return await progress.list_work_history(context, worker.id, page)
+
+
+@router.get("/me/work-record.pdf", response_class=PdfResponse)
+async def download_work_record(context: RequestContext, worker: CurrentWorker) -> PdfResponse:
+    record = await get_work_record(context, worker.id)
+    # Returns the connection to the pool for the time that rendering takes.
+    await context.commit()
+    content = await asyncio.to_thread(render_work_record, record, get_request_language())
+    disposition = 'attachment; filename="work-record.pdf"'
+    return PdfResponse(content, headers={"Content-Disposition": disposition})
 
 
 @router.get("/me/wallet")

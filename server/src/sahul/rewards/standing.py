@@ -1,4 +1,4 @@
-"""SQL expressions over a worker's history, correlated with `WorkerProfile`."""
+"""SQL expressions over a worker's history. The subqueries correlate with `WorkerProfile`."""
 
 from sqlalchemy import exists, func, select
 
@@ -9,6 +9,9 @@ from sahul.users.models import WorkerProfile
 _IS_OWN_COMPLETED_BOOKING = (Booking.worker_id == WorkerProfile.user_id) & (
     Booking.status == BookingStatus.COMPLETED
 )
+
+# A booking on which the worker never came is no part of their record.
+IS_WORKED_BOOKING = (Booking.status == BookingStatus.COMPLETED) & (Booking.earned_amount > 0)
 
 COMPLETED_DAYS = (
     select(func.coalesce(func.sum(2 * Booking.present_days + Booking.half_days), 0) // 2)

@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { BarChart } from "react-native-gifted-charts";
+
+import { colors, spacing } from "@/assets/theme";
+import AppText from "@/components/AppText";
+import Touchable from "@/components/Touchable";
+import { formatDatePattern } from "@/utils/dates";
+import { formatMoney } from "@/utils/money";
+
+const CHART_HEIGHT = 76;
+const EMPTY_BAR_SHARE = 0.06;
+
+export default function EarningsChart({ months, selectedMonth, onSelect, label }) {
+  const [width, setWidth] = useState(0);
+  const maxAmount = Math.max(1, ...months.map(({ amount }) => amount));
+  const bars = months.map(({ month, amount }) => ({
+    value: Math.max(amount / maxAmount, EMPTY_BAR_SHARE),
+    frontColor: month === selectedMonth ? colors.primary : colors.primaryTab,
+  }));
+
+  // The library's bars have no accessible names, and an empty one is too small to press,
+  // so a full-height button lies over each of them.
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.columns}
+    >
+      <View aria-hidden style={styles.chart}>
+        {width > 0 ? (
+          <BarChart
+            data={bars}
+            width={width}
+            height={CHART_HEIGHT}
+            maxValue={1}
+            barWidth={width / months.length - spacing.md}
+            barBorderRadius={spacing.sm}
+            spacing={spacing.md}
+            initialSpacing={spacing.md / 2}
+            endSpacing={0}
+            yAxisExtraHeight={0}
+            yAxisLabelWidth={0}
+            hideYAxisText
+            hideAxesAndRules
+            disableScroll
+            disablePress
+          />
+        ) : null}
+      </View>
+      {months.map(({ month, amount }) => (
+        <Touchable
+          key={month}
+          role="radio"
+          aria-checked={month === selectedMonth}
+          aria-label={`${formatDatePattern(month, "MMMM")}: ${formatMoney(amount)}`}
+          onPress={() => onSelect(month)}
+          style={styles.column}
+        >
+          <AppText variant={month === selectedMonth ? "badge" : "caption"} numberOfLines={1}>
+            {formatDatePattern(month, "MMM")}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", marginHorizontal: -spacing.md / 2 },
+  chart: { ...StyleSheet.absoluteFillObject, overflow: "hidden", pointerEvents: "none" },
+  column: { flex: 1, alignItems: "center", paddingTop: CHART_HEIGHT + spacing.sm },
+});

@@ -1,0 +1,3 @@
+export { default as JobPicker } from "./components/JobPicker";
+export { default as StoreScreen } from "./components/StoreScreen";
+export { default as usePurchaseRecovery } from "./hooks/usePurchaseRecovery";
