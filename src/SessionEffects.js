@@ -1,6 +1,7 @@
 import { useChatEvents } from "@/features/chat";
 import { useIncomingAlerts, usePushRegistration } from "@/features/notifications";
 import { useLiveUpdates } from "@/features/realtime";
+import { usePurchaseRecovery } from "@/features/store";
 
 /** Mounted once while a worker or a seeker is signed in; remounted for each user. */
 export default function SessionEffects() {
@@ -8,5 +9,6 @@ export default function SessionEffects() {
   useChatEvents();
   useIncomingAlerts();
   usePushRegistration();
+  usePurchaseRecovery();
   return null;
 }

@@ -140,3 +140,38 @@ async def test_without_billing_boosts_are_not_on_sale(runtime, worker):
 
     assert not (await get_store(worker))["isOnSale"]
     assert (await send_receipt(worker, create_receipt())).json()["code"] == "boosts_not_on_sale"
+
+
+async def list_ids(user, path):
+    return [item["id"] for item in (await user.client.get(path)).json()["items"]]
+
+
+async def test_featured_job_leads_its_skill_until_it_expires(
+    factory, seeker, worker, clock, run_tasks
+):
+    end_date = factory.today + timedelta(days=30)
+    far_site = await factory.create_site(seeker, pin_code="411004")
+    near_job = await factory.create_job(seeker, end_date=end_date)
+    far_job = await factory.create_job(seeker, far_site, end_date=end_date)
+    other_skill_job = await factory.create_job(seeker, role="foreman", end_date=end_date)
+    near_id, far_id, other_skill_id = (str(job.id) for job in (near_job, far_job, other_skill_job))
+
+    await feature_job(seeker, far_job)
+    await feature_job(seeker, other_skill_job)
+    assert await list_ids(worker, "/jobs") == [far_id, near_id, other_skill_id]
+
+    clock.advance_time(days=7)
+    await run_tasks()
+    assert await list_ids(worker, "/jobs") == [near_id, far_id, other_skill_id]
+
+
+async def test_priority_worker_leads_the_search_until_it_expires(factory, seeker, clock, run_tasks):
+    best = await factory.create_worker(m_rating=5, rating_count=1)
+    buyer = await factory.create_worker(m_rating=3, rating_count=1)
+
+    await send_receipt(buyer, create_receipt())
+    assert await list_ids(seeker, "/workers?skill=helper") == [str(buyer.id), str(best.id)]
+
+    clock.advance_time(days=7)
+    await run_tasks()
+    assert await list_ids(seeker, "/workers?skill=helper") == [str(best.id), str(buyer.id)]

@@ -97,3 +97,13 @@ async def test_repeated_settlement_adds_no_entry_and_no_alert(
 
     assert [entry["amount"] for entry in await list_rewards(worker)] == [3_600]
     assert len(await fetch_all(Notification, Notification.kind == "cashback_earned")) == 1
+
+
+async def test_repeated_paid_webhook_earns_one_cashback(booking, seeker, worker, client):
+    await rate_booking(seeker, booking, 5)
+    payment = (await seeker.client.post("/payments", json={"bookingId": str(booking.id)})).json()
+    path = f"/dev/payments/{payment['providerRef']}"
+
+    await asyncio.gather(*(client.post(path, json={"outcome": "succeed"}) for _ in range(3)))
+
+    assert [entry["amount"] for entry in await list_rewards(worker)] == [3_600]

@@ -2,12 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import PagedList from "@/components/PagedList";
 import Screen from "@/components/Screen";
-import {
-  NoWorkHistory,
-  WorkHistoryCard,
-  WorkRecordCard,
-  useWorkHistory,
-} from "@/features/rewards";
+import { NoWorkHistory, WorkHistoryCard, WorkRecordCard, useWorkHistory } from "@/features/rewards";
 
 export default function WorkHistoryScreen() {
   const { t } = useTranslation();

@@ -13,7 +13,6 @@ from sahul.purchases.models import Purchase, PurchaseStatus
 from sahul.purchases.schemas import PurchaseListItem, StoreResponse
 from sahul.purchases.service import BOOST_DURATION, get_product
 from sahul.sites.models import Site
-from sahul.users.models import WorkerProfile
 
 
 async def get_store(context: Context, buyer: Principal) -> StoreResponse:

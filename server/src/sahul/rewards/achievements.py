@@ -5,13 +5,13 @@ from uuid import UUID
 
 from sqlalchemy import distinct, exists, func, select
 
-from sahul.bookings.models import Booking, BookingStatus
-from sahul.rewards.standing import IS_WORKED_BOOKING
+from sahul.bookings.models import Booking
 from sahul.core.context import Context
 from sahul.core.types import PAISE_PER_RUPEE
 from sahul.ratings.models import RatingTally
 from sahul.rewards.rules import Standing
 from sahul.rewards.schemas import Achievement, AchievementKind
+from sahul.rewards.standing import IS_WORKED_BOOKING
 
 FULL_ATTENDANCE_MIN_DAYS = 6
 ONE_LAKH = 100_000 * PAISE_PER_RUPEE
@@ -39,9 +39,7 @@ async def get_career_totals(context: Context, worker_id: UUID) -> CareerTotals:
             func.count().filter(has_full_attendance),
             func.coalesce(func.sum(Booking.earned_amount), 0),
             exists().where(RatingTally.user_id == worker_id, RatingTally.stars == 5),
-        ).where(
-            Booking.worker_id == worker_id, IS_WORKED_BOOKING
-        )
+        ).where(Booking.worker_id == worker_id, IS_WORKED_BOOKING)
     )
     job_count, seeker_count, full_attendance_count, earned_amount, has_five_stars = result.one()
     return CareerTotals(

@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy import Date, DateTime, case, cast, func, select
 
 from sahul.attendance.models import Attendance, Mark
-from sahul.bookings.models import Booking, BookingStatus
-from sahul.rewards.standing import IS_WORKED_BOOKING
+from sahul.bookings.models import Booking
 from sahul.core.context import Context
 from sahul.core.pagination import PageQuery, fetch_page
 from sahul.core.schemas import Page
@@ -16,7 +15,7 @@ from sahul.rewards.achievements import get_career_totals, list_achievements
 from sahul.rewards.ledger import get_wallet
 from sahul.rewards.rules import LADDER, Standing, get_level_index
 from sahul.rewards.schemas import LadderStep, MonthEarnings, ProgressResponse, WorkHistoryItem
-from sahul.rewards.standing import HAS_LED_TEAM
+from sahul.rewards.standing import HAS_LED_TEAM, IS_WORKED_BOOKING
 from sahul.sites.models import Site
 from sahul.users.models import Level, User, WorkerProfile
 
@@ -95,9 +94,7 @@ async def list_work_history(
         .outerjoin(
             Rating, (Rating.booking_id == Booking.id) & (Rating.from_user_id == Booking.seeker_id)
         )
-        .where(
-            Booking.worker_id == worker_id, IS_WORKED_BOOKING
-        )
+        .where(Booking.worker_id == worker_id, IS_WORKED_BOOKING)
     )
     rows, cursor = await fetch_page(
         context.session, statement, page, Booking.start_date, Booking.id

@@ -2,15 +2,14 @@ import asyncio
 
 from fastapi import APIRouter
 
-from sahul.core.translation import get_request_language
-from sahul.payments.receipt_router import PdfResponse
-from sahul.rewards.work_record import get_work_record, render_work_record
-
 from sahul.auth.dependencies import CurrentWorker
 from sahul.core.dependencies import RequestContext, RequestPage
 from sahul.core.schemas import Page
+from sahul.core.translation import get_request_language
+from sahul.payments.receipt_router import PdfResponse
 from sahul.rewards import ledger, progress
 from sahul.rewards.schemas import ProgressResponse, RewardResponse, WalletResponse, WorkHistoryItem
+from sahul.rewards.work_record import get_work_record, render_work_record
 
 router = APIRouter(tags=["rewards"])
 

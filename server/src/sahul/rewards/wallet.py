@@ -59,7 +59,7 @@ async def record_payout(
         raise InvalidInputError("number_too_small", field="amount", ge=1)
     await lock_wallets(context, [worker_id])
     balance = (await get_wallet_totals(context, worker_id)).balance
-    is_retry = payout_id and await context.session.get(Reward, payout_id)
+    is_retry = payout_id is not None and await context.session.get(Reward, payout_id) is not None
     if amount > balance and not is_retry:
         raise ConflictError("payout_exceeds_balance", field="amount", amount=balance)
 

@@ -1,4 +1,4 @@
-import client from "@/api/client";
+import client, { getApiUrl, getRequestHeaders } from "@/api/client";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 
@@ -15,6 +15,13 @@ const rewardsApi = {
 
   /** @returns {Promise<Schemas["Page_RewardResponse_"]>} */
   listRewards: async (cursor) => (await client.get("/rewards", { params: { cursor } })).data,
+
+  getWorkRecordDownload: () => ({
+    url: getApiUrl("/me/work-record.pdf"),
+    headers: getRequestHeaders(),
+    fileName: "sahul-work-record.pdf",
+    mimeType: "application/pdf",
+  }),
 };
 
 export default rewardsApi;

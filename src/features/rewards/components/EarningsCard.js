@@ -30,7 +30,12 @@ export default function EarningsCard({ months, amountDue }) {
         <Row>
           <Column fill>
             <Row justify="space-between" wrap>
-              <Amount paise={selected.amount} label={label} variant="moneyLarge" align="flex-start" />
+              <Amount
+                paise={selected.amount}
+                label={label}
+                variant="moneyLarge"
+                align="flex-start"
+              />
               {amountDue > 0 ? (
                 <Badge
                   tone="amber"

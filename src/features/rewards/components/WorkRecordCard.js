@@ -8,7 +8,7 @@ import useShareWorkRecord from "../hooks/useShareWorkRecord";
 
 export default function WorkRecordCard() {
   const { t } = useTranslation();
-  const { shareWorkRecord, isSharing } = useShareWorkRecord();
+  const share = useShareWorkRecord();
 
   return (
     <Card>
@@ -22,8 +22,8 @@ export default function WorkRecordCard() {
         label={t("rewards.record.share")}
         icon="share-social"
         variant="tonal"
-        loading={isSharing}
-        onPress={shareWorkRecord}
+        loading={share.isPending}
+        onPress={() => share.mutate()}
       />
     </Card>
   );

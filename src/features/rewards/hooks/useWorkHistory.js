@@ -3,5 +3,8 @@ import usePagedQuery from "@/hooks/usePagedQuery";
 import rewardsApi from "../api/rewardsApi";
 
 export default function useWorkHistory() {
-  return usePagedQuery({ queryKey: ["rewards", "workHistory"], fetchPage: rewardsApi.listWorkHistory });
+  return usePagedQuery({
+    queryKey: ["rewards", "workHistory"],
+    fetchPage: rewardsApi.listWorkHistory,
+  });
 }
