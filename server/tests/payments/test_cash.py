@@ -108,6 +108,14 @@ async def test_the_id_of_another_bookings_payment_is_a_conflict(factory, job, se
     assert response.status_code == 409
 
 
+async def test_an_id_that_is_reused_for_another_amount_is_a_conflict(seeker, booking):
+    payment = await create_payment(seeker, booking, method="cash", amount=50_000)
+
+    response = await post_payment(seeker, booking, id=payment["id"], method="cash", amount=60_000)
+
+    assert response.json()["code"] == "payment_id_in_use"
+
+
 async def test_an_advance_is_set_against_later_days(factory, seeker, worker, booking, clock):
     await pay_and_confirm(seeker, worker, booking, amount=410_000, allowAdvance=True)
     assert (await get_wages(worker, booking))["advanceAmount"] == 50_000

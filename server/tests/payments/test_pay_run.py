@@ -65,6 +65,16 @@ async def test_a_run_whose_amounts_are_stale_records_nothing(seeker, job, hire_c
     assert len(await fetch_all(Payment)) == 1
 
 
+async def test_a_run_id_that_is_reused_for_other_items_is_a_conflict(seeker, job, hire_crew):
+    await hire_crew(2)
+    request = await build_request(seeker, job)
+    await seeker.client.post("/pay-runs", json=request | {"items": request["items"][:1]})
+
+    response = await seeker.client.post("/pay-runs", json=request)
+
+    assert response.json()["code"] == "payment_id_in_use"
+
+
 async def test_a_run_cannot_name_a_booking_twice(seeker, job, booking):
     request = await build_request(seeker, job)
 

@@ -103,10 +103,18 @@ async def _open_checkout(context: Context, payment: Payment, request: PaymentReq
     return payment
 
 
+def _is_retry(request: PaymentRequest, payment: Payment) -> bool:
+    return (
+        request.booking_id == payment.booking_id
+        and request.method == payment.method
+        and request.amount in (None, payment.amount)
+    )
+
+
 async def create_payment(context: Context, seeker_id: UUID, request: PaymentRequest) -> Payment:
     booking = await lock_booking(context, seeker_id, request.booking_id)
     if request.id and (payment := await context.session.get(Payment, request.id)):
-        if (payment.booking_id, payment.method) != (booking.id, request.method):
+        if not _is_retry(request, payment):
             raise ConflictError("payment_id_in_use")
         if payment.status == PaymentStatus.CREATED:
             return await _open_checkout(context, payment, request)
@@ -147,7 +155,7 @@ async def create_pay_run(
     run_id = request.id or uuid4()
     statement = select(Payment).where(Payment.pay_run_id == run_id)
     payments = list(await context.session.scalars(statement))
-    if any(payment.seeker_id != seeker_id for payment in payments):
+    if payments and amounts != {payment.booking_id: payment.amount for payment in payments}:
         raise ConflictError("payment_id_in_use")
     if not payments:
         for booking in bookings.values():

@@ -19,7 +19,8 @@ CellValue = str | float | date | None
 _RUPEE_FORMAT = r'[>=10000000]"₹"##\,##\,##\,##0.00;[>=100000]"₹"##\,##\,##0.00;"₹"#,##0.00'
 _DATE_FORMAT = "dd/mm/yyyy"
 _HEADER_ROW = 4
-_LINE = Side(style="thin", color="D1D5DB")
+_MAX_SHEET_NAME_LENGTH = 31
+_LINE = Side(style="thin", color="FFD1D5DB")
 _BORDER = Border(left=_LINE, right=_LINE, top=_LINE, bottom=_LINE)
 _BOLD = Font(bold=True)
 
@@ -78,6 +79,7 @@ def _write_table(sheet: Worksheet, table: Table) -> None:
     for row, text in enumerate((table.name, table.subtitle, table.note), start=1):
         _write_value(sheet, row, 1, text)
     sheet["A1"].font = Font(bold=True, size=14)
+    sheet.row_dimensions[1].height = 28
 
     rows = [[column.title for column in table.columns], *table.rows, _calculate_totals(table)]
     for row, values in enumerate(rows, start=_HEADER_ROW):
@@ -104,7 +106,7 @@ def render_workbook(*tables: Table) -> bytes:
     workbook = Workbook()
     workbook.remove(workbook.worksheets[0])
     for table in tables:
-        _write_table(workbook.create_sheet(table.name), table)
+        _write_table(workbook.create_sheet(table.name[:_MAX_SHEET_NAME_LENGTH]), table)
     output = BytesIO()
     workbook.save(output)
     return output.getvalue()
