@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 import { createWorkedBookings } from "../../../test/e2e/support/wages";
 
 export const isSeeded = false;
@@ -52,8 +54,11 @@ export async function setUp({ backend }) {
 const getSeeker = ({ data }) => data.seeker;
 const getWorker = ({ data }) => data.worker;
 
-function openPaySheet({ page }) {
-  return page.getByRole("button", { name: "Meena Devi" }).click();
+async function openPaySheet({ page }) {
+  await page.getByRole("button", { name: "Meena Devi" }).click();
+  await expect(page.getByRole("dialog").getByRole("button", { name: "₹3,600" })).toBeInViewport({
+    ratio: 1,
+  });
 }
 
 export default [

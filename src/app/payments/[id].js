@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import ListenButton from "@/components/ListenButton";
 import QueryView from "@/components/QueryView";
 import Screen from "@/components/Screen";
 import SkeletonList from "@/components/SkeletonList";
@@ -10,6 +11,7 @@ import {
   PaymentActions,
   PaymentDetails,
   PaymentSuccess,
+  explainPayment,
   usePayment,
 } from "@/features/payments";
 
@@ -24,6 +26,7 @@ export default function PaymentScreen() {
     <Screen
       title={t("payments.payment")}
       back
+      right={payment && <ListenButton text={explainPayment(payment, t)} />}
       onRefresh={query.refetch}
       footer={payment && <PaymentActions payment={payment} onPayAgain={() => setIsPaying(true)} />}
     >

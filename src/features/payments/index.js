@@ -14,6 +14,6 @@ export { default as WagesDueCard } from "./components/WagesDueCard";
 export { default as WageTabs } from "./components/WageTabs";
 export { usePayment } from "./hooks/usePayments";
 export { useBookingWages, useEarnings, useLedger, useWageOverview } from "./hooks/useWages";
-export { describeWork, getCounterpartName } from "./lib/descriptions";
+export { describeWork, explainPayment, getCounterpartName } from "./lib/descriptions";
 export { openPaymentHelp } from "./lib/navigation";
 export { getPaymentStatus } from "./lib/paymentStatus";

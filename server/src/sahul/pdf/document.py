@@ -57,7 +57,7 @@ class PdfDocument(FPDF):
         self._script_families: list[str] = []
         self._last_fallback_font: str | None = None
         # Without this, "{nb}" in a user's text would become the page count.
-        self.alias_nb_pages(None)
+        self.alias_nb_pages("")
         self.set_title(title)
         self.set_margin(_MARGIN)
         self.set_text_shaping(True)

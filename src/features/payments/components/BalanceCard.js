@@ -18,7 +18,7 @@ export default function BalanceCard({ balance, onPress }) {
     <Card gap="sm" onPress={onPress}>
       <PersonRow
         name={getCounterpartName(balance, role)}
-        subtitle={describeDays(balance, t)}
+        subtitle={describeDays(balance, balance.paidAmount, t)}
         right={<Amount paise={balance.amountDue} />}
       />
       <Row wrap justify="space-between">

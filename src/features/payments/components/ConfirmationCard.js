@@ -8,16 +8,15 @@ import IconTile from "@/components/IconTile";
 import ListenButton from "@/components/ListenButton";
 import Row from "@/components/Row";
 import { formatRelativeDate } from "@/utils/dates";
-import { formatMoney } from "@/utils/money";
 
+import { explainPayment } from "../lib/descriptions";
 import { openPayment } from "../lib/navigation";
 import { METHOD_ICONS } from "../lib/paymentStatus";
 import AnswerButtons from "./AnswerButtons";
 
 export default function ConfirmationCard({ payment }) {
   const { t } = useTranslation();
-  const details = { amount: formatMoney(payment.amount), name: payment.seekerName };
-  const question = t("payments.answer.question", details);
+  const question = explainPayment(payment, t);
 
   return (
     <Card>

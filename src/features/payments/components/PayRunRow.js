@@ -12,7 +12,6 @@ import BalanceBadges from "./BalanceBadges";
 export default function PayRunRow({ balance, isSelected, onChange }) {
   const { t } = useTranslation();
   const settledAmount = balance.paidAmount + balance.pendingAmount;
-  const arithmetic = [describeDays(balance, t), settledAmount && formatMoney(settledAmount)];
 
   return (
     <Card gap="xs">
@@ -23,7 +22,7 @@ export default function PayRunRow({ balance, isSelected, onChange }) {
       >
         <ListRow
           title={balance.workerName}
-          subtitle={arithmetic.filter(Boolean).join(" − ")}
+          subtitle={describeDays(balance, settledAmount, t)}
           right={<Amount paise={balance.payableAmount} color={isSelected ? "text" : "muted"} />}
         />
       </Checkbox>

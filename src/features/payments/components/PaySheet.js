@@ -31,7 +31,7 @@ function BalanceSummary({ balance, onChangeAmount }) {
 
   return (
     <Card variant="inset" gap="xs">
-      <WageArithmetic balance={balance} />
+      <WageArithmetic balance={balance} deductsPending />
       <Divider />
       <DetailRow
         total

@@ -4,15 +4,12 @@ import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import DetailRow from "@/components/DetailRow";
 import Divider from "@/components/Divider";
-import ListenButton from "@/components/ListenButton";
 import ListGroup from "@/components/ListGroup";
 import ListRow from "@/components/ListRow";
-import Row from "@/components/Row";
 import useMe from "@/hooks/useMe";
 import { formatDateTime } from "@/utils/dates";
-import { formatMoney } from "@/utils/money";
 
-import { getCounterpartName } from "../lib/descriptions";
+import { explainPayment, getCounterpartName } from "../lib/descriptions";
 import { openLedger, openPaymentHelp } from "../lib/navigation";
 import { getPaymentStatus } from "../lib/paymentStatus";
 import PaymentHeadline from "./PaymentHeadline";
@@ -21,12 +18,6 @@ export default function PaymentDetails({ payment }) {
   const { t } = useTranslation();
   const { role } = useMe();
   const { name, icon, tone } = getPaymentStatus(payment);
-  const explanation = payment.actions.includes("confirm")
-    ? t("payments.answer.question", {
-        amount: formatMoney(payment.amount),
-        name: payment.seekerName,
-      })
-    : t(`payments.explanation.${name}`);
 
   return (
     <>
@@ -36,12 +27,9 @@ export default function PaymentDetails({ payment }) {
             {t(`payments.status.${name}`)}
           </AppText>
           <AppText color="muted" align="center">
-            {explanation}
+            {explainPayment(payment, t)}
           </AppText>
         </PaymentHeadline>
-        <Row justify="center">
-          <ListenButton text={explanation} />
-        </Row>
         <Divider dashed />
         {payment.receiptNo ? (
           <DetailRow label={t("payments.receipt.number")} value={payment.receiptNo} />

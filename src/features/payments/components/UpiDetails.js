@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import QRCode from "react-native-qrcode-svg";
 
+import { spacing } from "@/assets/theme";
 import Amount from "@/components/Amount";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -30,7 +31,11 @@ export default function UpiDetails({ wages: { upiId, workerName }, amount }) {
       {upiId ? (
         <>
           <Column align="center" accessible role="img" aria-label={t("payments.upi.qrCode")}>
-            <QRCode value={buildUpiUri(upiId, workerName, amount)} size={QR_CODE_SIZE} />
+            <QRCode
+              value={buildUpiUri(upiId, workerName, amount)}
+              size={QR_CODE_SIZE}
+              quietZone={spacing.sm}
+            />
           </Column>
           <Card variant="inset">
             <ListRow

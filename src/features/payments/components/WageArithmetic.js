@@ -5,8 +5,8 @@ import { formatMoney } from "@/utils/money";
 
 import { formatDeduction } from "../lib/descriptions";
 
-/** The lines that lead from a booking's days to its balance. */
-export default function WageArithmetic({ balance }) {
+/** The lines that lead from a booking's days to its amount due or, with `deductsPending`, the payable amount. */
+export default function WageArithmetic({ balance, deductsPending = false }) {
   const { t } = useTranslation();
   const { presentDays, halfDays, pendingAmount } = balance;
 
@@ -26,7 +26,7 @@ export default function WageArithmetic({ balance }) {
       {pendingAmount ? (
         <DetailRow
           label={t("payments.tabs.pending")}
-          value={formatMoney(pendingAmount)}
+          value={deductsPending ? formatDeduction(pendingAmount) : formatMoney(pendingAmount)}
           color="warning"
         />
       ) : null}

@@ -1,6 +1,8 @@
 import { formatDateRange } from "@/utils/dates";
 import { formatMoney } from "@/utils/money";
 
+import { getPaymentStatus } from "./paymentStatus";
+
 /** Returns the name of the other side of a payment or a balance. */
 export function getCounterpartName(record, role) {
   return role === "worker" ? record.seekerName : record.workerName;
@@ -11,10 +13,11 @@ export function describeWork({ role, startDate, endDate }, t) {
   return `${t(`common.skill.${role}`)} · ${formatDateRange(startDate, endDate)}`;
 }
 
-/** "4.5 days × ₹800" */
-export function describeDays({ presentDays, halfDays, ratePerDay }, t) {
+/** "4.5 days × ₹800", or "4.5 days × ₹800 − ₹1,000" with a `deduction`. */
+export function describeDays({ presentDays, halfDays, ratePerDay }, deduction, t) {
   const days = t("common.dayCount", { count: presentDays + halfDays / 2 });
-  return `${days} × ${formatMoney(ratePerDay)}`;
+  const product = `${days} × ${formatMoney(ratePerDay)}`;
+  return deduction ? `${product} − ${formatMoney(deduction)}` : product;
 }
 
 /** "−₹800", or "₹0" */
@@ -28,4 +31,14 @@ export function describeBalance(balance, t) {
   return balance < 0
     ? t("payments.advanceAmount", { amount })
     : t("payments.dueAmount", { amount });
+}
+
+/** What the status of `payment` means for its reader. */
+export function explainPayment(payment, t) {
+  return payment.actions.includes("confirm")
+    ? t("payments.answer.question", {
+        amount: formatMoney(payment.amount),
+        name: payment.seekerName,
+      })
+    : t(`payments.explanation.${getPaymentStatus(payment).name}`);
 }
