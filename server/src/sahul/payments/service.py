@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
 import structlog
@@ -13,6 +14,7 @@ from sahul.bookings.models import Booking
 from sahul.bookings.settlement import settle_bookings
 from sahul.core.context import Context
 from sahul.core.errors import ConflictError, InvalidInputError, NotFoundError, UnavailableError
+from sahul.core.idempotency import insert_once
 from sahul.notifications.service import store_alerts
 from sahul.payments.alerts import build_worker_alert
 from sahul.payments.models import Payment, PaymentMethod, PaymentStatus
@@ -31,20 +33,18 @@ logger = structlog.get_logger()
 FIRST_RECONCILIATION_DELAY = timedelta(minutes=2)
 
 
-def _build_payment(
-    context: Context, booking: Booking, method: PaymentMethod, amount: int, **columns: UUID
-) -> Payment:
-    return Payment(
-        booking_id=booking.id,
-        worker_id=booking.worker_id,
-        seeker_id=booking.seeker_id,
-        site_id=booking.site_id,
-        amount=amount,
-        method=method,
-        status=PaymentStatus.CREATED,
-        created_at=context.now,
-        **columns,
-    )
+def _build_columns(
+    context: Context, booking: Booking, method: PaymentMethod, amount: int
+) -> dict[str, Any]:
+    return {
+        "worker_id": booking.worker_id,
+        "seeker_id": booking.seeker_id,
+        "site_id": booking.site_id,
+        "amount": amount,
+        "method": method,
+        "status": PaymentStatus.CREATED,
+        "created_at": context.now,
+    }
 
 
 async def _record_payments(context: Context, payments: Sequence[Payment]) -> None:
@@ -127,18 +127,22 @@ async def create_payment(context: Context, seeker_id: UUID, request: PaymentRequ
         return payment
 
     amount = resolve_amount(booking, request.amount, allow_advance=request.allow_advance)
-    payment = _build_payment(context, booking, request.method, amount, id=request.id or uuid4())
-    if not is_checkout:
-        await _record_payments(context, [payment])
-        return payment
-
     # An attempt that timed out is resumed, so that the service sees the same idempotency key.
-    payment = (
-        await find_checkout(context, booking.id, PaymentStatus.CREATED, Payment.amount == amount)
-        or payment
+    if is_checkout and (
+        payment := await find_checkout(
+            context, booking.id, PaymentStatus.CREATED, Payment.amount == amount
+        )
+    ):
+        return await _open_checkout(context, payment, request)
+
+    columns = _build_columns(context, booking, request.method, amount)
+    payment, _ = await insert_once(
+        context, Payment, request.id, {"booking_id": booking.id}, **columns
     )
-    context.session.add(payment)
-    return await _open_checkout(context, payment, request)
+    if is_checkout:
+        return await _open_checkout(context, payment, request)
+    await _record_payments(context, [payment])
+    return payment
 
 
 async def create_pay_run(
@@ -163,7 +167,11 @@ async def create_pay_run(
                 raise ConflictError("amount_due_changed")
         method = PaymentMethod(request.method)
         payments = [
-            _build_payment(context, booking, method, amounts[booking.id], pay_run_id=run_id)
+            Payment(
+                booking_id=booking.id,
+                pay_run_id=run_id,
+                **_build_columns(context, booking, method, amounts[booking.id]),
+            )
             for booking in bookings.values()
         ]
         await _record_payments(context, payments)
