@@ -41,6 +41,17 @@ async def test_new_job_alerts_available_workers_of_its_skill_within_10_km(
     assert await list_alerted_ids(fetch_all, "job_posted") == sorted([nearby.id, unverified.id])
 
 
+async def test_nearby_helper_gets_a_push_about_a_new_helper_job(factory, seeker, site, client):
+    worker = await factory.create_worker(pin_code=KOTHRUD_PIN_CODE, push_token="phone-1")
+
+    job = (await seeker.client.post("/jobs", json=build_job_body(site))).json()
+
+    [push] = (await client.get("/dev/pushes", params={"phone": worker.phone})).json()["items"]
+    assert push["title"] == "New Helper job near you"
+    assert push["body"] == "₹800 a day at Riverside Towers, from 2 Mar"
+    assert push["link"] == f"/jobs/{job['id']}"
+
+
 async def test_alerts_that_a_crash_left_pending_are_stored_once(
     factory, seeker, worker, clock, run_tasks, fetch_all
 ):

@@ -123,7 +123,7 @@ async def _end_applications(
 async def _alert_applicants(context: Context, rows: EndedApplications, kind: str) -> None:
     def build_alert(row: Row[*tuple[Any, ...]]) -> Alert:
         parameters = {"skill": row.role, "site": row.name}
-        return Alert(Category.JOBS, kind, f"/jobs/{row.job_id}", parameters=parameters)
+        return Alert(Category.JOBS, kind, f"/jobs/{row.job_id}", row.seeker_id, parameters)
 
     await store_alerts(context, [(row.worker_id, build_alert(row)) for row in rows])
 

@@ -38,7 +38,7 @@ async def _alert_nearby_workers(context: Context, job: Job) -> None:
         WorkerProfile.available,
     )
     parameters = await describe_job(context, job)
-    alert = Alert(Category.JOBS, "job_posted", f"/jobs/{job.id}", parameters=parameters)
+    alert = Alert(Category.JOBS, "job_posted", f"/jobs/{job.id}", job.seeker_id, parameters)
     await broadcast_alert(context, recipients, alert)
 
 
