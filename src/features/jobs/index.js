@@ -22,3 +22,4 @@ export { default as useSearchFilters } from "./hooks/useSearchFilters";
 export { default as useUpdateJob } from "./hooks/useUpdateJob";
 export { getEditValues, getNewJobValues, getRepostValues } from "./lib/jobFormValues";
 export { formatWorkerDistance, getJobTerms } from "./lib/jobText";
+export { getWorkerSearchHref } from "./lib/links";

@@ -10,7 +10,7 @@ import PagedList from "@/components/PagedList";
 import SectionHeader from "@/components/SectionHeader";
 import SuccessMoment from "@/components/SuccessMoment";
 import { showToast } from "@/components/toast";
-import { getJobTerms } from "@/features/jobs";
+import { getJobTerms, getWorkerSearchHref } from "@/features/jobs";
 
 import useApplicants from "../hooks/useApplicants";
 import ApplicantCard from "./ApplicantCard";
@@ -25,7 +25,7 @@ function NoApplicants({ job, status }) {
       message={canInvite ? t("applications.inviteHint") : undefined}
       actionLabel={canInvite ? t("jobs.manage.action.invite") : undefined}
       actionIcon="search"
-      onAction={() => router.push(`/workers?skill=${job.role}`)}
+      onAction={() => router.push(getWorkerSearchHref(job))}
     />
   );
 }

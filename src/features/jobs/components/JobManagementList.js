@@ -7,6 +7,7 @@ import ListGroup from "@/components/ListGroup";
 import ListRow from "@/components/ListRow";
 
 import useEndJob from "../hooks/useEndJob";
+import { getWorkerSearchHref } from "../lib/links";
 
 function EndJobRow({ jobId, action, ...rowProps }) {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ export default function JobManagementList({ job }) {
   const { id, actions } = job;
   const links = [
     { action: "edit", icon: "create", tone: "orange", href: `/jobs/${id}/edit` },
-    { action: "invite", icon: "search", tone: "blue", href: `/workers?skill=${job.role}` },
+    { action: "invite", icon: "search", tone: "blue", href: getWorkerSearchHref(job) },
     { action: "feature", icon: "flash", tone: "amber", href: `/store?jobId=${id}` },
     { action: "repost", icon: "repeat", tone: "violet", href: `/jobs/new?repostOf=${id}` },
   ].filter(({ action }) => actions.includes(action));

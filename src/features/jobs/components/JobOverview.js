@@ -21,6 +21,8 @@ import JobStatusBadge from "./JobStatusBadge";
 export default function JobOverview({ job }) {
   const { t } = useTranslation();
   const isOwn = job.workerView === null;
+  // No-break spaces make a narrow tile wrap between the dates, not inside one.
+  const dates = formatDateRange(job.startDate, job.endDate).replace(/(\d) /g, "$1\u00a0");
   const total = formatMoney(job.totalPerWorker);
 
   return (
@@ -58,12 +60,7 @@ export default function JobOverview({ job }) {
             label={t("jobs.detail.distance")}
           />
         )}
-        <StatTile
-          icon="calendar"
-          tone="violet"
-          value={formatDateRange(job.startDate, job.endDate)}
-          label={t("jobs.detail.dates")}
-        />
+        <StatTile icon="calendar" tone="violet" value={dates} label={t("jobs.detail.dates")} />
         <StatTile
           icon="people"
           tone="green"

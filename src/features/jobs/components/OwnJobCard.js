@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import Button from "@/components/Button";
 import Card from "@/components/Card";
+import Column from "@/components/Column";
 import MetaItem from "@/components/MetaItem";
 import ProgressBar from "@/components/ProgressBar";
 import Row from "@/components/Row";
+import Touchable from "@/components/Touchable";
 import { formatDateRange } from "@/utils/dates";
 
 import JobBadges from "./JobBadges";
@@ -19,12 +21,16 @@ export default function OwnJobCard({ job }) {
 
   return (
     <Card>
-      <JobHeading job={job} chevron={false} onPress={() => router.push(`/jobs/${job.id}`)} />
-      <Row wrap gap="md">
-        <MetaItem icon="calendar" label={formatDateRange(job.startDate, job.endDate)} />
-        <MetaItem icon="people" label={hiredLabel} />
-        {isPast ? <JobStatusBadge status={job.status} /> : <JobBadges job={job} />}
-      </Row>
+      <Touchable onPress={() => router.push(`/jobs/${job.id}`)}>
+        <Column gap="md">
+          <JobHeading job={job} />
+          <Row wrap gap="md">
+            <MetaItem icon="calendar" label={formatDateRange(job.startDate, job.endDate)} />
+            <MetaItem icon="people" label={hiredLabel} />
+            {isPast ? <JobStatusBadge status={job.status} /> : <JobBadges job={job} />}
+          </Row>
+        </Column>
+      </Touchable>
       {isPast ? (
         <Button
           label={t("jobs.manage.action.repost")}

@@ -21,7 +21,7 @@ export default function WageGuidance({ control, guide }) {
       ) : null}
       <Notice
         tone={isLow ? "amber" : "grey"}
-        icon={isLow ? "warning" : "scale"}
+        icon={isLow ? "warning" : "cash"}
         title={isLow ? t("jobs.form.belowFairWage") : undefined}
         message={t("jobs.form.referenceRate", reference)}
       />
