@@ -70,3 +70,20 @@ async def test_erasure_removes_the_users_text_from_other_inboxes(
 
     assert await list_notifications(worker) == []
     assert [item["body"] for item in await list_notifications(seeker)] == [""]
+
+
+async def test_erasure_removes_a_site_name_only_with_its_seeker(
+    runtime, factory, worker, seeker, notify_user
+):
+    recipient = await factory.create_worker()
+    for actor, site in ((seeker, "Patil House"), (worker, "Riverside")):
+        await notify_user(
+            recipient, "application_received", actor_id=actor.id, site=site, skill="helper"
+        )
+
+    async with runtime.open_context() as context:
+        for user in (worker, seeker):
+            await erase_user_data(context, user.id)
+
+    bodies = {item["body"] for item in await list_notifications(recipient)}
+    assert bodies == {"Helper work at —", "Helper work at Riverside"}

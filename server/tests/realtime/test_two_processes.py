@@ -4,6 +4,8 @@ import asyncio
 import os
 import socket
 import sys
+from contextlib import ExitStack
+from functools import partial
 from pathlib import Path
 
 import httpx
@@ -19,9 +21,12 @@ TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+def find_free_ports(count):
+    with ExitStack() as stack:
+        listeners = [
+            stack.enter_context(socket.create_server(("127.0.0.1", 0))) for _ in range(count)
+        ]
+        return [listener.getsockname()[1] for listener in listeners]
 
 
 async def wait_until(check_condition):
@@ -44,7 +49,7 @@ async def stop_process(process):
 class RedisServer:
     def __init__(self, directory):
         self.directory = directory
-        self.port = find_free_port()
+        [self.port] = find_free_ports(1)
         self.url = f"redis://127.0.0.1:{self.port}"
 
     async def start(self):
@@ -75,8 +80,7 @@ async def redis_server(tmp_path):
 async def process_urls(runtime, redis_server, tmp_path):
     processes, urls = [], []
     try:
-        for _ in range(PROCESS_COUNT):
-            port = find_free_port()
+        for port in find_free_ports(PROCESS_COUNT):
             environment = os.environ | {
                 "DATABASE_URL": runtime.settings.database_url,
                 "REDIS_URL": redis_server.url,
@@ -91,8 +95,9 @@ async def process_urls(runtime, redis_server, tmp_path):
                 )
             )
             urls.append(f"http://127.0.0.1:{port}")
-            async with httpx.AsyncClient(base_url=urls[-1]) as client:
-                await wait_until(lambda: client.get("/health"))
+        async with httpx.AsyncClient() as client:
+            for url in urls:
+                await wait_until(partial(client.get, f"{url}/health"))
         yield urls
     finally:
         await asyncio.gather(*map(stop_process, processes))

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sahul.core.context import Context
 from sahul.core.errors import NotFoundError
 from sahul.notifications.models import Notification
+from sahul.users.models import SeekerProfile
 
 RETENTION = timedelta(days=90)
 
@@ -67,12 +68,18 @@ async def delete_old_notifications(context: Context) -> None:
     await _delete_notifications(context, Notification.created_at < context.now - RETENTION)
 
 
-async def erase_user_data(context: Context, user_id: UUID) -> None:
-    """Delete the notifications of `user_id`, and their text from those of other users."""
-    await _delete_notifications(context, Notification.user_id == user_id)
+async def _overwrite_parameter(context: Context, actor_id: UUID, name: str, value: str) -> None:
     await update_notifications(
         context,
-        Notification.actor_id == user_id,
-        Notification.parameters.has_key("text"),
-        parameters=Notification.parameters.concat(literal({"text": ""}, JSONB)),
+        Notification.actor_id == actor_id,
+        Notification.parameters.has_key(name),
+        parameters=Notification.parameters.concat(literal({name: value}, JSONB)),
     )
+
+
+async def erase_user_data(context: Context, user_id: UUID) -> None:
+    """Delete the notifications of `user_id`, and their text and site names from other users'."""
+    await _delete_notifications(context, Notification.user_id == user_id)
+    await _overwrite_parameter(context, user_id, "text", "")
+    if await context.session.get(SeekerProfile, user_id):
+        await _overwrite_parameter(context, user_id, "site", "—")

@@ -18,7 +18,7 @@ class Alert:
 
     They are rendered with `parameters`, and with the name of `actor_id` as `actor_name`. No
     parameter may hold a person's name. Text that the actor wrote goes in the parameter `text`,
-    which is erased with the actor's account.
+    and the name of the actor's site in `site`; both are erased with the actor's account.
     """
 
     category: Category
