@@ -1,11 +1,9 @@
 import asyncio
-import socket
 from collections import defaultdict
 
 import aiohttp
 import pytest
 import socketio
-import uvicorn
 
 from tests.chat.helpers import open_thread
 
@@ -36,17 +34,6 @@ class RecordingClient:
 
     async def send_message(self, payload):
         return await self.socket.call("message:send", payload, timeout=EVENT_TIMEOUT_SECONDS)
-
-
-@pytest.fixture
-async def server_url(app):
-    """Serves the in-process application, without its scheduler and delivery loop."""
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-        task = asyncio.create_task(server.serve([listener]))
-        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        await task
 
 
 @pytest.fixture

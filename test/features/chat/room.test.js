@@ -97,7 +97,9 @@ test("a refused message stays in the room with the server's reason", async () =>
   const server = await connectSocket();
   await sendText("Hello");
 
-  await server.acknowledgeLast({ error: { status: 403, code: "chat_blocked", message: "Blocked" } });
+  await server.acknowledgeLast({
+    error: { status: 403, code: "chat_blocked", message: "Blocked" },
+  });
 
   expect(screen.getByText("Hello")).toBeOnTheScreen();
   expect(screen.getByText("Blocked")).toBeOnTheScreen();

@@ -1,4 +1,3 @@
-import * as Linking from "expo-linking";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { spacing } from "@/assets/theme";
 import Avatar from "@/components/Avatar";
+import callPhone from "@/components/callPhone";
 import IconButton from "@/components/IconButton";
 import ListRow from "@/components/ListRow";
 import Sheet from "@/components/Sheet";
@@ -32,7 +32,7 @@ export default function ThreadActions({ thread, blocking }) {
         <IconButton
           icon="call-outline"
           label={t("common.call")}
-          onPress={() => Linking.openURL(`tel:+91${peer.phone}`)}
+          onPress={() => callPhone(peer.phone)}
         />
       ) : null}
       <IconButton
