@@ -5,6 +5,7 @@ import queryClient from "./queryClient";
 const COALESCE_MS = 250;
 
 let pendingKeys = [];
+let timer;
 
 async function refetchPendingKeys() {
   const queryKeys = pendingKeys;
@@ -19,6 +20,11 @@ async function refetchPendingKeys() {
 
 /** Refetches the queries under each of `queryKeys`, once for a whole burst of calls. */
 export default function scheduleRefetch(...queryKeys) {
-  if (pendingKeys.length === 0) setTimeout(refetchPendingKeys, COALESCE_MS);
+  if (pendingKeys.length === 0) timer = setTimeout(refetchPendingKeys, COALESCE_MS);
   pendingKeys.push(...queryKeys);
+}
+
+export function cancelScheduledRefetch() {
+  clearTimeout(timer);
+  pendingKeys = [];
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from "react";
 import { useDispatch } from "react-redux";
 
-import scheduleRefetch from "@/api/scheduleRefetch";
+import scheduleRefetch, { cancelScheduledRefetch } from "@/api/scheduleRefetch";
 import { openSocket } from "@/api/socket";
 import { flushQueue } from "@/features/queue";
 import useIsOnline from "@/hooks/useIsOnline";
@@ -33,6 +33,7 @@ export default function useLiveUpdates() {
   useSocketEvent("data:changed", refetchTopics);
   useSocketEvent("progress:new", refetchProgress);
   useSocketEvent("availability:changed", refetchAvailability);
+  useEffect(() => cancelScheduledRefetch, []);
 
   useEffect(() => {
     if (!isOnline) {
