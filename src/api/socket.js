@@ -5,6 +5,7 @@ import ApiError from "./ApiError";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const MAX_RECONNECTION_DELAY_MS = 10_000;
+const CONNECTION_EVENT = Symbol("connection");
 
 const subscriptions = new Set();
 let socket = null;
@@ -24,6 +25,11 @@ export function subscribeToSocket(event, listener) {
   };
 }
 
+/** Calls `listener` when `isSocketConnected()` changes. Returns unsubscribe. */
+export function subscribeToConnection(listener) {
+  return subscribeToSocket(CONNECTION_EVENT, listener);
+}
+
 /** Keeps a socket connected with `token` until the returned function is called. */
 export function openSocket(token, { onConnect, onInterrupt, onUnauthorized }) {
   const { origin, pathname } = new URL(client.getUri({ url: "/socket.io" }));
@@ -38,6 +44,9 @@ export function openSocket(token, { onConnect, onInterrupt, onUnauthorized }) {
 
   current.onAny(dispatchEvent);
   current.on("connect", onConnect);
+  for (const event of ["connect", "disconnect"]) {
+    current.on(event, () => dispatchEvent(CONNECTION_EVENT));
+  }
   // Socket.IO reconnects by itself only while `active`, which a server's refusal or disconnect ends.
   current.on("disconnect", (reason) => {
     onInterrupt();

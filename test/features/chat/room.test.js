@@ -181,6 +181,20 @@ test("a gap in the sequence fetches the missed message", async () => {
   expect(screen.getByText("Message 2")).toBeOnTheScreen();
 });
 
+test("while the socket is down the room says so and polls for messages", async () => {
+  const messages = [];
+  await renderRoom({ messages });
+  await advanceTime(5_000);
+  messages.push(buildMessage(1));
+
+  await advanceTime(11_000);
+  expect(screen.getByText(/^Connecting/)).toBeOnTheScreen();
+  expect(screen.getByText("Message 1")).toBeOnTheScreen();
+
+  await connectSocket();
+  expect(screen.queryByText(/^Connecting/)).toBeNull();
+});
+
 test("a read receipt turns the tick of the messages up to its sequence", async () => {
   const own = { senderId: worker.id };
   await renderRoom({ messages: [buildMessage(2, own), buildMessage(1, own)] });

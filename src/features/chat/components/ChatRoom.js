@@ -1,9 +1,11 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import OfflineBanner from "@/components/OfflineBanner";
 import Screen from "@/components/Screen";
 
 import useBlockPeer from "../hooks/useBlockPeer";
+import useIsReconnecting from "../hooks/useIsReconnecting";
 import useMarkRead from "../hooks/useMarkRead";
 import useMessages from "../hooks/useMessages";
 import useSendMessage from "../hooks/useSendMessage";
@@ -17,7 +19,8 @@ import ThreadActions from "./ThreadActions";
 export default function ChatRoom({ thread }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const { query, rows } = useMessages(thread.id);
+  const isReconnecting = useIsReconnecting();
+  const { query, rows } = useMessages(thread.id, { shouldPoll: isReconnecting });
   const sendMessage = useSendMessage(thread);
   const blocking = useBlockPeer(thread);
   useMarkRead(thread.id, query.items);
@@ -42,6 +45,7 @@ export default function ChatRoom({ thread }) {
         )
       }
     >
+      {isReconnecting ? <OfflineBanner icon="sync" message={t("chat.reconnecting")} /> : null}
       <MessageList listRef={listRef} query={query} rows={rows} />
       {thread.canSend ? (
         <QuickReplies
