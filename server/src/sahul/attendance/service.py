@@ -1,11 +1,13 @@
 """Marks made by a seeker, and corrections made by an agent."""
 
-from collections.abc import Iterable, Mapping
-from datetime import date
+from collections.abc import Collection, Iterable, Mapping
+from datetime import date, datetime
 from uuid import UUID
 
+from sqlalchemy import select
+
 from sahul.attendance.alerts import build_day_alert
-from sahul.attendance.models import ChangeSource, Mark
+from sahul.attendance.models import AttendanceChange, ChangeSource, Mark
 from sahul.attendance.rules import check_work_date, find_window_error, is_pay_lowered
 from sahul.attendance.schemas import MarkRequest, MarkResult, MarksRequest, MarkStatus
 from sahul.attendance.sheet import SheetDay, load_days, save_days
@@ -17,19 +19,39 @@ from sahul.core.errors import DomainError, NotFoundError
 from sahul.core.translation import get_request_language
 from sahul.notifications.service import store_alerts
 
+MarkKey = tuple[UUID, date, Mark, datetime]
 
-def _apply_mark(
-    booking: Booking, day: SheetDay, mark: Mark, time: MarkTime, today: date
-) -> MarkStatus:
-    is_replay = (mark, time.device_time) in day.applied_marks
-    if is_replay or (day.mark_time and time.is_before(day.mark_time)):
-        return MarkStatus.APPLIED if day.mark == mark else MarkStatus.SUPERSEDED
 
+async def _find_logged_marks(context: Context, marks: Collection[MarkRequest]) -> set[MarkKey]:
+    """Return the logged marks that `marks` may be replays of."""
+    rows = await context.session.execute(
+        select(
+            AttendanceChange.booking_id,
+            AttendanceChange.date,
+            AttendanceChange.mark,
+            AttendanceChange.device_marked_at,
+        ).where(
+            AttendanceChange.booking_id.in_({entry.booking_id for entry in marks}),
+            AttendanceChange.date.in_({entry.date for entry in marks}),
+            AttendanceChange.device_marked_at.in_({entry.marked_at for entry in marks}),
+            AttendanceChange.source == ChangeSource.SEEKER,
+        )
+    )
+    return {(row.booking_id, row.date, row.mark, row.device_marked_at) for row in rows}
+
+
+def _apply_mark(booking: Booking, day: SheetDay, mark: Mark, time: MarkTime, today: date) -> None:
+    if day.mark_time and time.is_before(day.mark_time):
+        return
     check_work_date(booking, day.date, today)
     if error := find_window_error(booking.end_date, day.date, day.mark, mark, today):
         raise error
     day.set_mark(mark, time, ChangeSource.SEEKER, booking.seeker_id)
-    return MarkStatus.APPLIED
+
+
+def _build_result(entry: MarkRequest, day: SheetDay) -> MarkResult:
+    status = MarkStatus.APPLIED if day.mark == entry.mark else MarkStatus.SUPERSEDED
+    return MarkResult(booking_id=day.booking_id, date=day.date, status=status, mark=day.mark)
 
 
 def _build_rejection(entry: MarkRequest, day: SheetDay | None, error: DomainError) -> MarkResult:
@@ -69,6 +91,7 @@ async def apply_marks(context: Context, seeker_id: UUID, request: MarksRequest) 
         context,
         {(entry.booking_id, entry.date) for entry in request.marks if entry.booking_id in bookings},
     )
+    logged_marks = await _find_logged_marks(context, request.marks)
 
     results = []
     for entry in request.marks:
@@ -78,14 +101,15 @@ async def apply_marks(context: Context, seeker_id: UUID, request: MarksRequest) 
             continue
         server_time = convert_device_time(entry.marked_at, request.sent_at, context.now)
         time = MarkTime(server_time, entry.marked_at)
+        key = (entry.booking_id, entry.date, entry.mark, entry.marked_at)
         try:
-            status = _apply_mark(bookings[day.booking_id], day, entry.mark, time, context.today)
+            if key not in logged_marks:
+                _apply_mark(bookings[day.booking_id], day, entry.mark, time, context.today)
         except DomainError as error:
             results.append(_build_rejection(entry, day, error))
         else:
-            results.append(
-                MarkResult(booking_id=day.booking_id, date=day.date, status=status, mark=day.mark)
-            )
+            logged_marks.add(key)
+            results.append(_build_result(entry, day))
 
     await save_days(context, days.values())
     await _notify_of_lowered_pay(context, bookings, days.values())

@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass, field
-from datetime import date, datetime
+from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -28,8 +28,6 @@ class SheetDay:
     initial_mark: Mark | None
     mark: Mark | None
     mark_time: MarkTime | None
-    # The mark and device time of every logged change, by which a replay is recognised.
-    applied_marks: set[tuple[Mark, datetime]] = field(default_factory=set)
     unsaved_changes: list[dict[str, Any]] = field(default_factory=list)
 
     def set_mark(self, mark: Mark, time: MarkTime, source: ChangeSource, author_id: UUID) -> None:
@@ -45,7 +43,6 @@ class SheetDay:
                 "device_marked_at": time.device_time,
             }
         )
-        self.applied_marks.add((mark, time.device_time))
         self.mark = mark
         self.mark_time = time
 
@@ -82,20 +79,6 @@ async def load_days(context: Context, keys: Collection[DayKey]) -> dict[DayKey, 
         mark_time = MarkTime(marked_at, device_marked_at or marked_at) if marked_at else None
         days[booking_id, day] = SheetDay(
             booking_id, day, site_id, has_check_in, mark, mark, mark_time
-        )
-
-    changes = await context.session.scalars(
-        select(AttendanceChange)
-        .join(
-            requested,
-            (AttendanceChange.booking_id == requested.c.booking_id)
-            & (AttendanceChange.date == requested.c.date),
-        )
-        .where(AttendanceChange.source == ChangeSource.SEEKER)
-    )
-    for change in changes:
-        days[change.booking_id, change.date].applied_marks.add(
-            (change.mark, change.device_marked_at)
         )
     return days
 

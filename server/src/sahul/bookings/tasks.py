@@ -23,7 +23,7 @@ async def _lock_batches(
     context: Context, *conditions: ColumnElement[bool]
 ) -> AsyncIterator[Collection[Booking]]:
     """Yield locked batches until no booking matches, so the caller must change each one."""
-    statement = select(Booking.id).where(*conditions).order_by(Booking.job_id).limit(BATCH_SIZE)
+    statement = select(Booking.id).where(*conditions).limit(BATCH_SIZE)
     while booking_ids := (await context.session.scalars(statement)).all():
         yield (await lock_bookings(context, booking_ids, *conditions)).values()
         # Every booking changes at midnight, and one transaction would hold all their locks.

@@ -8,6 +8,7 @@ import SegmentedControl from "@/components/SegmentedControl";
 import { ApplicationList } from "@/features/applications";
 import { BookingList } from "@/features/bookings";
 import { AvailabilitySwitch } from "@/features/directory";
+import { PaymentConfirmationPrompt } from "@/features/payments";
 import { RatingPrompt } from "@/features/ratings";
 
 const TABS = ["current", "applications", "past"];
@@ -16,10 +17,13 @@ export default function MyWorkRoute() {
   const { t } = useTranslation();
   const parameters = useLocalSearchParams();
   const tab = TABS.includes(parameters.tab) ? parameters.tab : TABS[0];
-  const availability = (
-    <Card>
-      <AvailabilitySwitch />
-    </Card>
+  const currentHeader = (
+    <>
+      <PaymentConfirmationPrompt />
+      <Card>
+        <AvailabilitySwitch />
+      </Card>
+    </>
   );
 
   return (
@@ -44,7 +48,7 @@ export default function MyWorkRoute() {
       }
       scroll={false}
     >
-      {tab === "current" ? <BookingList period="current" header={availability} /> : null}
+      {tab === "current" ? <BookingList period="current" header={currentHeader} /> : null}
       {tab === "applications" ? <ApplicationList /> : null}
       {tab === "past" ? <BookingList period="past" header={<RatingPrompt />} /> : null}
     </Screen>

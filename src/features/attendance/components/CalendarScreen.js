@@ -58,6 +58,8 @@ export default function CalendarScreen({ booking, initialDate }) {
   const month = getMonth(selectedDate);
   const { query, days } = useCalendar(booking.id, month);
   const selectedDay = days.find(({ date }) => date === selectedDate);
+  // A seeker changes the day directly for as long as that is allowed.
+  const needsDispute = selectedDay && (!isSeeker || selectedDay.lockedMarks.length > 0);
 
   const disputeButton = (
     <Button
@@ -78,7 +80,7 @@ export default function CalendarScreen({ booking, initialDate }) {
       back
       title={t("attendance.title")}
       subtitle={isSeeker ? booking.workerName : booking.siteName}
-      footer={selectedDay ? disputeButton : null}
+      footer={needsDispute ? disputeButton : null}
       onRefresh={query.refetch}
     >
       <Card>

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors, radius, sizes, spacing, tones } from "@/assets/theme";
 import AppText from "@/components/AppText";
@@ -9,9 +9,14 @@ import Touchable from "@/components/Touchable";
 
 import { MARK_STYLES, MARKS } from "../lib/marks";
 
+// Below this width at normal text size, a symbol goes above its label.
+const MIN_INLINE_WIDTH = 360;
+
 /** Present, Half and Absent. One of `lockedMarks` says why it cannot be chosen. */
 export default function MarkButtons({ label, value, lockedMarks, onChange }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
 
   function selectMark(mark) {
     if (mark === value) return;
@@ -24,6 +29,7 @@ export default function MarkButtons({ label, value, lockedMarks, onChange }) {
       {MARKS.map((mark) => {
         const { icon, tone } = MARK_STYLES[mark];
         const isSelected = mark === value;
+        const isLocked = !isSelected && lockedMarks.includes(mark);
         const color = isSelected ? "white" : "body";
         return (
           <Touchable
@@ -35,14 +41,11 @@ export default function MarkButtons({ label, value, lockedMarks, onChange }) {
             style={[
               styles.button,
               isSelected && { backgroundColor: tones[tone].solid, borderColor: tones[tone].solid },
-              !isSelected && lockedMarks.includes(mark) && styles.locked,
+              isLocked && styles.locked,
+              isStacked && styles.stacked,
             ]}
           >
-            <Icon
-              name={!isSelected && lockedMarks.includes(mark) ? "lock-closed" : icon}
-              size={17}
-              color={color}
-            />
+            <Icon name={isLocked ? "lock-closed" : icon} size={17} color={color} />
             <AppText variant="label" color={color} align="center">
               {t(`attendance.mark.${mark}`)}
             </AppText>
@@ -55,7 +58,6 @@ export default function MarkButtons({ label, value, lockedMarks, onChange }) {
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", gap: spacing.sm },
-  // A label that does not fit beside its symbol moves below it.
   button: {
     flex: 1,
     flexDirection: "row",
@@ -70,5 +72,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radius.field,
   },
+  stacked: { flexDirection: "column", flexWrap: "nowrap", paddingVertical: spacing.xs },
   locked: { backgroundColor: colors.canvas, borderColor: colors.divider },
 });

@@ -23,7 +23,12 @@ function WorkDayCell({ day, isSelected, onSelect }) {
       aria-checked={isSelected}
       aria-label={`${formatLongDate(day.date)}: ${t(`attendance.mark.${mark}`)}`}
       onPress={() => onSelect(day.date)}
-      style={[styles.cell, { backgroundColor: fill }, isSelected && styles.selected]}
+      style={[
+        styles.cell,
+        styles.workDay,
+        { backgroundColor: fill },
+        isSelected && styles.selected,
+      ]}
     >
       <AppText variant="metaStrong" color={text}>
         {formatDatePattern(day.date, "D")}
@@ -83,12 +88,12 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    minHeight: sizes.touchTarget,
-    paddingVertical: spacing.xxs,
+    paddingVertical: spacing.xs,
     borderWidth: 2,
     borderColor: colors.transparent,
     borderRadius: radius.field,
   },
+  workDay: { minHeight: sizes.touchTarget, paddingVertical: spacing.xxs },
   selected: { borderColor: colors.text },
   booked: { borderColor: colors.divider },
 });

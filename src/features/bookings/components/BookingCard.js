@@ -11,6 +11,7 @@ import Row from "@/components/Row";
 import { formatDateRange } from "@/utils/dates";
 import { formatMoney } from "@/utils/money";
 
+import { countBookedDays } from "../lib/bookingText";
 import BookingStatusBadge from "./BookingStatusBadge";
 
 export default function BookingCard({ booking }) {
@@ -33,6 +34,7 @@ export default function BookingCard({ booking }) {
       />
       <Row wrap gap="md">
         <MetaItem icon="calendar" label={formatDateRange(booking.startDate, booking.endDate)} />
+        <MetaItem icon="sunny" label={t("common.dayCount", { count: countBookedDays(booking) })} />
         {unmarkedDays > 0 ? (
           <MetaItem
             icon="help-circle"

@@ -17,7 +17,7 @@ export default function BookingLinks({ booking, isSeeker }) {
       <PersonRow
         name={isSeeker ? booking.workerName : booking.seekerName}
         subtitle={booking.otherPartyPhone && formatPhone(booking.otherPartyPhone)}
-        onPress={() => router.push(profilePath)}
+        onPress={booking.otherPartyPhone ? () => router.push(profilePath) : undefined}
       />
       <ListRow
         icon="location"

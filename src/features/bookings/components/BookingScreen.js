@@ -62,7 +62,7 @@ export default function BookingScreen({ booking, children }) {
         {isSeeker ? null : <CheckInPanel bookingId={booking.id} />}
       </BookingHero>
       {children}
-      {hasStarted ? <WagesCard booking={booking} /> : null}
+      {hasStarted ? <WagesCard booking={booking} isSeeker={isSeeker} /> : null}
       <BookingLinks booking={booking} isSeeker={isSeeker} />
       {needsSiteMap ? (
         <PositionPicker readOnly value={{ lat: booking.siteLat, lng: booking.siteLng }} />

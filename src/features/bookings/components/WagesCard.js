@@ -1,16 +1,20 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import Button from "@/components/Button";
 import Card from "@/components/Card";
 import DetailRow from "@/components/DetailRow";
 import Divider from "@/components/Divider";
 import ListRow from "@/components/ListRow";
 import Notice from "@/components/Notice";
+import { PaySheet } from "@/features/payments";
 import { formatMoney } from "@/utils/money";
 
 /** The days worked and the amount due, each leading to its details. */
-export default function WagesCard({ booking }) {
+export default function WagesCard({ booking, isSeeker }) {
   const { t } = useTranslation();
+  const [isPaySheetOpen, setIsPaySheetOpen] = useState(false);
   const { id, presentDays, halfDays, unmarkedDays, advanceAmount, pendingAmount } = booking;
 
   return (
@@ -50,6 +54,21 @@ export default function WagesCard({ booking }) {
           <DetailRow total label={t("bookings.due")} value={formatMoney(booking.amountDue)} />
         )}
       </Card>
+      {isSeeker && booking.amountDue > pendingAmount ? (
+        <Button
+          variant="tonal"
+          icon="wallet"
+          label={t("bookings.pay")}
+          onPress={() => setIsPaySheetOpen(true)}
+        />
+      ) : null}
+      {isPaySheetOpen ? (
+        <PaySheet
+          bookingId={id}
+          workerName={booking.workerName}
+          onClose={() => setIsPaySheetOpen(false)}
+        />
+      ) : null}
     </Card>
   );
 }
