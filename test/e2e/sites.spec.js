@@ -1,0 +1,102 @@
+import { expect, expectAccessible, SITE_POSITION, test } from "./support";
+
+const getButton = (scope, name) => scope.getByRole("button", { name });
+const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
+
+test("a first-time builder creates a site and confirms its position by GPS", async ({
+  backend,
+  openApp,
+}) => {
+  const seeker = await backend.createSeeker();
+  const page = await openApp("/seeker/dashboard", {
+    user: seeker,
+    permissions: ["geolocation"],
+    geolocation: { latitude: SITE_POSITION.lat, longitude: SITE_POSITION.lng, accuracy: 20 },
+  });
+
+  await getButton(page, "Add your site").click();
+  await page.getByLabel("Site name").fill("Riverside Towers");
+  await getButton(page, "Save site").click();
+  await expect(page.getByText("Please fill this in.")).toBeVisible();
+  await page.getByLabel("Address").fill("12 Station Road");
+  await getButton(page, "Save site").click();
+  await expect(page.getByRole("heading", { name: "Riverside Towers" })).toBeVisible();
+
+  await getButton(page, "Set location").click();
+  await getButton(page, "I am at the site").click();
+  await expect(page.getByText("Location set.")).toBeVisible();
+  await getButton(page, "Save site").click();
+  await expect(getButton(page, "Post progress")).toBeVisible();
+  await expect(getVisibleText(page, "Workers cannot check in")).toBeHidden();
+  await expectAccessible(page);
+  expect((await seeker.get("/sites")).items).toMatchObject([
+    { ...SITE_POSITION, isPositionConfirmed: true },
+  ]);
+
+  await getButton(page, "Back").click();
+  await expect(getButton(page, "Riverside Towers")).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a builder forms a team, names its lead and moves a worker to another site", async ({
+  backend,
+  openApp,
+}) => {
+  const seeker = await backend.createSeeker();
+  const otherSite = await backend.createSite(seeker, { name: "Kothrud Heights" });
+  await seeker.post("/teams", { siteId: otherSite.id, name: "Plaster" });
+  const job = await backend.createJob(seeker);
+  const mover = await backend.createWorker();
+  const booking = await backend.createBooking(seeker, mover, job);
+  await backend.createBooking(seeker, await backend.createWorker({ name: "Imran Ansari" }), job);
+  const page = await openApp("/seeker/dashboard", { user: seeker });
+
+  await page.getByRole("button", { name: "Teams", exact: true }).click();
+  await getButton(page, "New team").click();
+  await page.getByLabel("Team name").fill("Masonry");
+  await getButton(page, "Save").click();
+  await getButton(page, "Add workers").click();
+  await page.getByRole("checkbox", { name: "Meena Devi" }).click();
+  await page.getByRole("checkbox", { name: "Imran Ansari" }).click();
+  await getButton(page, "Add 2 workers").click();
+
+  await getButton(page, "Imran Ansari").click();
+  await getButton(page, "Make team lead").click();
+  await expect(getButton(page, /Imran Ansari.*Team lead/)).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await expectAccessible(page);
+
+  await getButton(page, "Meena Devi").click();
+  await getButton(page, "Move to another team or site").click();
+  await page.getByRole("radio", { name: "Plaster" }).click();
+  await expect(page.getByText("Work moves to Kothrud Heights from today.")).toBeVisible();
+  await getButton(page, "Confirm").click();
+
+  await expect(getButton(page, "Meena Devi")).toBeHidden();
+  await expect(getVisibleText(page, "Riverside Towers · 1 worker")).toBeVisible();
+  expect(await mover.get(`/bookings/${booking.id}`)).toMatchObject({ siteId: otherSite.id });
+});
+
+test("a follower is told of a progress update and opens it", async ({ backend, openApp }) => {
+  const seeker = await backend.createSeeker();
+  const site = await backend.createSite(seeker);
+  const workerPage = await openApp(`/seekers/${seeker.id}`, { user: await backend.createWorker() });
+  await getButton(workerPage, "Follow").click();
+  await expect(getButton(workerPage, "Following")).toBeVisible();
+  await expectAccessible(workerPage);
+
+  const page = await openApp(`/sites/${site.id}`, { user: seeker });
+  await getButton(page, "Post progress").click();
+  await page.getByRole("textbox", { name: "Work done (%)" }).fill("40");
+  await page.getByLabel("What was done?").fill("Fourth slab cast");
+  await getButton(page, "Send").click();
+  await expect(page.getByText("40%", { exact: true })).toBeVisible();
+
+  await workerPage.goto(new URL("/notifications", workerPage.url()).href);
+  await getButton(workerPage, "Riverside Towers is 40% done").last().click();
+  await expect(workerPage.getByText("Fourth slab cast", { exact: true })).toBeVisible();
+  await expect(getButton(workerPage, "Post progress")).toBeHidden();
+
+  await seeker.post(`/sites/${site.id}/progress-updates`, { pct: 45, note: "Curing started" });
+  await expect(workerPage.getByText("Curing started", { exact: true })).toBeVisible();
+});
