@@ -15,8 +15,9 @@ from sahul.bookings.service import end_user_bookings
 from sahul.chat import erasure as chat
 from sahul.core.context import Context
 from sahul.directory import service as directory
-from sahul.jobs.service import close_seeker_jobs
+from sahul.jobs import service as jobs
 from sahul.notifications import inbox as notifications
+from sahul.payments import erasure as payments
 from sahul.ratings import service as ratings
 from sahul.rewards.wallet import get_wallet_totals
 from sahul.sites import service as sites
@@ -26,10 +27,11 @@ from sahul.support.models import DisputeReason
 from sahul.users.deletion import anonymize_user
 from sahul.users.service import lock_user
 
-# Notifications come last, because the other steps store some.
 ERASURE_STEPS = [
     erase_check_in_coordinates,
     sites.erase_user_data,
+    jobs.erase_user_data,
+    payments.erase_user_data,
     directory.erase_user_data,
     chat.erase_user_data,
     ratings.erase_user_data,
@@ -68,7 +70,7 @@ async def _dispute_unpaid_bookings(context: Context, seeker_id: UUID) -> None:
 async def delete_account(context: Context, user_id: UUID) -> None:
     """Payments, receipts and attendance stay, and unpaid wages never block the deletion."""
     user = await lock_user(context, user_id)
-    await close_seeker_jobs(context, user_id)
+    await jobs.close_seeker_jobs(context, user_id)
     await withdraw_worker_applications(context, user_id)
     await end_user_bookings(context, user_id)
     await _dispute_unpaid_bookings(context, user_id)

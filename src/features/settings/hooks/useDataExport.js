@@ -1,9 +1,7 @@
-import useApiMutation from "@/hooks/useApiMutation";
-import { useServices } from "@/services/ServicesContext";
+import useShareDownload from "@/hooks/useShareDownload";
 
 import accountApi from "../api/accountApi";
 
 export default function useDataExport() {
-  const { files } = useServices();
-  return useApiMutation({ mutationFn: () => files.shareDownload(accountApi.getDataExport()) });
+  return useShareDownload(accountApi.getDataExport);
 }

@@ -141,6 +141,7 @@ async def correct_day(
     detail = f"{format_day(form.date)}: {change}"
     action = AuditAction.ATTENDANCE_CORRECTED
     record_ticket_action(context, agent.id, action, ticket, detail=detail, reason=form.reason)
+    context.publish_change([ticket.user_id], "tickets")
     return tickets.redirect_to_ticket(ticket, action)
 
 
@@ -165,4 +166,5 @@ async def correct_payment(
     await correct_payment_status(context, payment.id, form.status)
     action = AuditAction.PAYMENT_CORRECTED
     record_ticket_action(context, agent.id, action, ticket, detail=detail, reason=form.reason)
+    context.publish_change([ticket.user_id], "tickets")
     return tickets.redirect_to_ticket(ticket, action)
