@@ -4,4 +4,5 @@ export { default as RosterScreen } from "./components/RosterScreen";
 export { useRosterPrefetch } from "./hooks/useRoster";
 export { default as useSchedule } from "./hooks/useSchedule";
 export { findScheduledBooking } from "./lib/cache";
+export { MARK_STYLES } from "./lib/marks";
 export { attendanceQueueHandlers } from "./lib/queueHandlers";

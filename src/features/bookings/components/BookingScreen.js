@@ -1,13 +1,12 @@
-import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { invalidateTopics } from "@/api/queryClient";
 import Button from "@/components/Button";
 import ButtonRow from "@/components/ButtonRow";
+import callPhone from "@/components/callPhone";
 import ListenButton from "@/components/ListenButton";
 import Screen from "@/components/Screen";
-import { showToast } from "@/components/toast";
 import { CheckInPanel } from "@/features/attendance";
 import { PositionPicker } from "@/features/map";
 import useMe from "@/hooks/useMe";
@@ -21,12 +20,6 @@ import WagesCard from "./WagesCard";
 function ContactButtons({ booking: { jobId, workerId, otherPartyPhone } }) {
   const { t } = useTranslation();
 
-  function callOtherParty() {
-    openURL(`tel:+91${otherPartyPhone}`).catch(() =>
-      showToast(t("common.error.message"), { type: "error" }),
-    );
-  }
-
   return (
     <ButtonRow>
       <Button
@@ -37,7 +30,12 @@ function ContactButtons({ booking: { jobId, workerId, otherPartyPhone } }) {
         onPress={() => router.push(`/threads/open?jobId=${jobId}&workerId=${workerId}`)}
       />
       {otherPartyPhone ? (
-        <Button flex={1} icon="call" label={t("common.call")} onPress={callOtherParty} />
+        <Button
+          flex={1}
+          icon="call"
+          label={t("common.call")}
+          onPress={() => callPhone(otherPartyPhone)}
+        />
       ) : null}
     </ButtonRow>
   );
