@@ -1,12 +1,16 @@
 import { useTranslation } from "react-i18next";
 
 import EmptyState from "@/components/EmptyState";
+import Notice from "@/components/Notice";
 import useMe from "@/hooks/useMe";
 
 import { getWiderRadius } from "../lib/search";
 
-/** Offers the next wider radius and, at the widest, to drop the other filters. */
-export default function FeedEmptyState({ filters, onChange, compact }) {
+/**
+ * Offers the next wider radius and, at the widest, to drop the other filters.
+ * @param {{ size: "full" | "compact" | "banner" }} props
+ */
+export default function FeedEmptyState({ filters, onChange, size }) {
   const { t } = useTranslation();
   const me = useMe();
   const { radiusKm, role, durationType } = filters;
@@ -28,11 +32,15 @@ export default function FeedEmptyState({ filters, onChange, compact }) {
     };
   }
 
+  const title = widerRadiusKm ? t("jobs.search.emptyTitle") : t("jobs.search.emptyWidestTitle");
+  if (size === "banner")
+    return <Notice tone="orange" icon="search" title={title} {...actionProps} />;
+
   return (
     <EmptyState
-      compact={compact}
+      compact={size === "compact"}
       skill={role ?? me.workerProfile.skill}
-      title={widerRadiusKm ? t("jobs.search.emptyTitle") : t("jobs.search.emptyWidestTitle")}
+      title={title}
       message={
         isNarrowed ? t("jobs.search.noMatchMessage", area) : t("jobs.search.emptyMessage", area)
       }

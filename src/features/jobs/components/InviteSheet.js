@@ -14,12 +14,13 @@ import useOwnJobs from "../hooks/useOwnJobs";
 import { getJobTerms, getJobTitle } from "../lib/jobText";
 import LoadMoreButton from "./LoadMoreButton";
 
-function OpenInviteSheet({ workerId, workerName, onClose }) {
+function OpenInviteSheet({ workerId, workerName, skill, onClose }) {
   const { t } = useTranslation();
   const query = useOwnJobs("open");
   const invitation = useInviteWorker(workerId, () => onClose());
   const [chosenId, setChosenId] = useState(null);
-  const jobId = chosenId ?? query.items[0]?.id;
+  const defaultJob = query.items.find((job) => job.role === skill) ?? query.items[0];
+  const jobId = chosenId ?? defaultJob?.id;
   const options = query.items.map((job) => ({
     value: job.id,
     label: getJobTitle(t, job),
@@ -65,7 +66,7 @@ function OpenInviteSheet({ workerId, workerName, onClose }) {
   );
 }
 
-/** Loads the seeker's open jobs only while `visible`. */
+/** Loads the seeker's open jobs only while `visible`, and preselects one of the worker's `skill`. */
 export default function InviteSheet({ visible, ...sheetProps }) {
   return visible ? <OpenInviteSheet {...sheetProps} /> : null;
 }

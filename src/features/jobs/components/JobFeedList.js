@@ -13,7 +13,11 @@ export default function JobFeedList({ filters, onFiltersChange, header, onRefres
       onRefresh={onRefresh}
       renderItem={({ item }) => <JobCard job={item} pinCode={filters.pinCode} />}
       empty={
-        <FeedEmptyState filters={filters} onChange={onFiltersChange} compact={Boolean(header)} />
+        <FeedEmptyState
+          filters={filters}
+          onChange={onFiltersChange}
+          size={header ? "compact" : "full"}
+        />
       }
     />
   );

@@ -81,7 +81,7 @@ export default function JobFeedMap({ filters, onFiltersChange }) {
         {query.items.length === 0 ? (
           <Card style={styles.status}>
             <QueryView query={query} skeleton={<SkeletonList count={1} variant="row" />} compact>
-              {() => <FeedEmptyState filters={filters} onChange={onFiltersChange} compact />}
+              {() => <FeedEmptyState filters={filters} onChange={onFiltersChange} size="banner" />}
             </QueryView>
           </Card>
         ) : null}

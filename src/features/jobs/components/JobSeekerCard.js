@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import Card from "@/components/Card";
 import Column from "@/components/Column";
@@ -12,8 +13,8 @@ export default function JobSeekerCard({ seeker, action }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row>
-        <Column fill>
+      <Row wrap>
+        <Column style={styles.person}>
           <PersonRow
             name={seeker.name}
             chevron={false}
@@ -34,3 +35,8 @@ export default function JobSeekerCard({ seeker, action }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a narrow phone the action wraps, instead of squeezing the name.
+  person: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+});
