@@ -5,10 +5,10 @@ import { useSelector } from "react-redux";
 
 import OfflineBanner from "@/components/OfflineBanner";
 import useIsOnline from "@/hooks/useIsOnline";
+import useIsProlonged from "@/hooks/useIsProlonged";
 import useMe from "@/hooks/useMe";
 import { selectFailedCount, selectWaitingCount } from "@/redux/queueSlice";
 
-import useIsQueueDelayed from "../hooks/useIsQueueDelayed";
 
 /** Says that the phone is offline or has unsent items, and opens the list of those items. */
 export default function SyncBanner() {
@@ -18,7 +18,7 @@ export default function SyncBanner() {
   const isQueueScreen = useRoute().name === "queue";
   const failedCount = useSelector(selectFailedCount);
   const waitingCount = useSelector(selectWaitingCount);
-  const isDelayed = useIsQueueDelayed(waitingCount > 0);
+  const isDelayed = useIsProlonged(waitingCount > 0);
   const openQueue = () => router.navigate("/queue");
 
   if (!isQueueScreen && failedCount > 0 && isOnline) {
