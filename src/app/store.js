@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from "expo-router";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import { useOwnJobs } from "@/features/jobs";
 import { WalletCard, useWallet } from "@/features/rewards";
 import { JobPicker, StoreScreen } from "@/features/store";
+import useAutoLoadMore from "@/hooks/useAutoLoadMore";
 import useMe from "@/hooks/useMe";
 
 function WorkerStore() {
@@ -15,14 +16,10 @@ function SeekerStore() {
   const { jobId: linkedJobId } = useLocalSearchParams();
   const [chosenJobId, setChosenJobId] = useState(linkedJobId);
   const jobsQuery = useOwnJobs("open");
-  const { items: jobs, hasNextPage, isFetching, isError, fetchNextPage } = jobsQuery;
+  const jobs = jobsQuery.items;
   const job = chosenJobId ? jobs.find(({ id }) => id === chosenJobId) : jobs[0];
-  const shouldLoadMore = !job && hasNextPage && !isFetching && !isError;
-
   // The linked job may be on a later page.
-  useEffect(() => {
-    if (shouldLoadMore) fetchNextPage();
-  }, [shouldLoadMore, fetchNextPage]);
+  useAutoLoadMore(jobsQuery, !job);
 
   return (
     <StoreScreen needsTarget targetId={job?.id}>

@@ -1,5 +1,4 @@
-import { useEffect } from "react";
-
+import useAutoLoadMore from "@/hooks/useAutoLoadMore";
 import usePagedQuery from "@/hooks/usePagedQuery";
 
 import ratingsApi from "../api/ratingsApi";
@@ -13,12 +12,6 @@ export default function usePendingRatings() {
     queryKey: ["ratings", "pending"],
     fetchPage: (cursor) => ratingsApi.listPendingRatings({ cursor, limit: PAGE_SIZE }),
   });
-  const { items, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const shouldLoadMore = hasNextPage && !isFetching && !isError && items.length < MAX_CREW_SIZE;
-
-  useEffect(() => {
-    if (shouldLoadMore) fetchNextPage();
-  }, [shouldLoadMore, fetchNextPage]);
-
+  useAutoLoadMore(query, query.items.length < MAX_CREW_SIZE);
   return query;
 }
