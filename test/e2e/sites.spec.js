@@ -36,6 +36,10 @@ test("a first-time builder creates a site and confirms its position by GPS", asy
   await getButton(page, "Back").click();
   await expect(getButton(page, "Riverside Towers")).toBeVisible();
   await expectAccessible(page);
+
+  await getButton(page, "Riverside Towers").click();
+  await getButton(page, "On site today").click();
+  await expect(page.getByRole("heading", { name: "Attendance" })).toBeVisible();
 });
 
 test("a builder forms a team, names its lead and moves a worker to another site", async ({
@@ -75,6 +79,40 @@ test("a builder forms a team, names its lead and moves a worker to another site"
   await expect(getButton(page, "Meena Devi")).toBeHidden();
   await expect(getVisibleText(page, "Riverside Towers · 1 worker")).toBeVisible();
   expect(await mover.get(`/bookings/${booking.id}`)).toMatchObject({ siteId: otherSite.id });
+
+  await getButton(page, "Imran Ansari").click();
+  await getButton(page, "Remove from team").click();
+  await page.getByRole("button", { name: "Remove", exact: true }).click();
+  await expect(page.getByText("No workers in this team yet")).toBeVisible();
+});
+
+test("a builder with no site creates one for a new team, then renames and deletes the team", async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp("/teams", { user: await backend.createSeeker() });
+
+  await getButton(page, "New team").click();
+  await getButton(page, "Add site").click();
+  await page.getByLabel("Site name").fill("My house");
+  await page.getByLabel("Address").fill("4 Temple Lane");
+  await getButton(page, "Save site").click();
+  await expect(getButton(page, "Save site")).toBeHidden();
+  await page.getByLabel("Team name").fill("Masonry");
+  await getButton(page, "Save").click();
+  await expect(page.getByText("My house · 0 workers")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await getButton(page, "Edit team").click();
+  await page.getByLabel("Team name").fill("Plaster");
+  await getButton(page, "Save").click();
+  await expect(page.getByRole("heading", { name: "Plaster" })).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await getButton(page, "Edit team").click();
+  await getButton(page, "Delete team").click();
+  await page.getByRole("button", { name: "Delete", exact: true }).click();
+  await expect(page.getByText("No teams yet")).toBeVisible();
 });
 
 test("a follower is told of a progress update and opens it", async ({ backend, openApp }) => {
@@ -97,6 +135,9 @@ test("a follower is told of a progress update and opens it", async ({ backend, o
   await expect(workerPage.getByText("Fourth slab cast", { exact: true })).toBeVisible();
   await expect(getButton(workerPage, "Post progress")).toBeHidden();
 
-  await seeker.post(`/sites/${site.id}/progress-updates`, { pct: 45, note: "Curing started" });
-  await expect(workerPage.getByText("Curing started", { exact: true })).toBeVisible();
+  await getButton(page, "Post progress").click();
+  await expect(page.getByLabel("What was done?")).toHaveValue("");
+  await getButton(page, "Increase: Work done").click();
+  await getButton(page, "Send").click();
+  await expect(workerPage.getByRole("progressbar")).toHaveAttribute("aria-valuenow", "45");
 });

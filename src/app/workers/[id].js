@@ -60,6 +60,7 @@ export default function WorkerProfileScreen() {
         onClose={() => setIsInviting(false)}
         workerId={id}
         workerName={worker?.name}
+        skill={worker?.skill}
       />
     </Screen>
   );

@@ -28,6 +28,7 @@ from sqlalchemy import (
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.types import TypeEngine
 
 from sahul.core.context import Context
 from sahul.core.pagination import PageQuery, decode_cursor, encode_cursor
@@ -43,7 +44,7 @@ RATING_WEIGHT = 0.2
 MAX_RATING = 5
 
 # The skill term of the score is the same for everyone with equal `is_match`, so it is left out.
-_SORT_KEYS = {
+_SORT_KEYS: dict[str, TypeEngine[Any]] = {
     "is_match": Boolean(),
     "is_priority": Boolean(),
     "score": Double(),
