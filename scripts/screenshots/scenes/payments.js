@@ -96,6 +96,15 @@ export default [
   { name: "earnings", login: getWorker, route: "/earnings" },
   { name: "ledger", login: getSeeker, route: ({ data }) => `/bookings/${data.booking.id}/ledger` },
   { name: "receipt", login: getWorker, route: ({ data }) => `/receipts/${data.paid.id}` },
+  {
+    name: "public-receipt",
+    login: getWorker,
+    route: "/earnings",
+    async steps({ page, data }) {
+      const receipt = await data.worker.get(`/payments/${data.paid.id}/receipt`);
+      await page.goto(receipt.verificationUrl);
+    },
+  },
   { name: "run-sites", login: getSeeker, route: "/payments/run" },
   { name: "run", login: getSeeker, route: ({ data }) => `/payments/run?siteId=${data.site.id}` },
   { name: "reports", login: getSeeker, route: "/reports" },

@@ -4,6 +4,7 @@ import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import Column from "@/components/Column";
 import ListRow from "@/components/ListRow";
+import { MARK_STYLES } from "@/features/attendance";
 import { formatWeekdayDate } from "@/utils/dates";
 import { formatMoney } from "@/utils/money";
 
@@ -11,12 +12,6 @@ import { describeBalance, formatDeduction } from "../lib/descriptions";
 import { openPayment } from "../lib/navigation";
 import { METHOD_ICONS } from "../lib/paymentStatus";
 import PaymentStatusBadge from "./PaymentStatusBadge";
-
-const MARK_APPEARANCES = {
-  present: { icon: "checkmark", tone: "green" },
-  half: { icon: "contrast", tone: "amber" },
-  absent: { icon: "close", tone: "grey" },
-};
 
 function EntryAmount({ text, color, caption }) {
   return (
@@ -34,8 +29,8 @@ function MarkRow({ entry }) {
   return (
     <Card>
       <ListRow
-        {...MARK_APPEARANCES[entry.mark]}
-        title={t(`payments.mark.${entry.mark}`)}
+        {...MARK_STYLES[entry.mark]}
+        title={t(`attendance.mark.${entry.mark}`)}
         subtitle={formatWeekdayDate(entry.date)}
         right={
           <EntryAmount
