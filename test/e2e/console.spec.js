@@ -26,6 +26,8 @@ test("a dispute goes from the app to the console and back as a corrected amount 
   await expect(page.getByText("Work was done, but it is not counted")).toBeVisible();
   await expectAccessible(page);
 
+  // The reply is begun first, and must survive the correction.
+  await page.getByLabel("Reply").fill("We corrected it to a full day.");
   const attendance = page.getByRole("region", { name: "Attendance" });
   await attendance.getByLabel("Reason").fill("The foreman confirms a full day");
   await attendance.getByLabel("Correct mark").selectOption("Half day");
@@ -35,7 +37,6 @@ test("a dispute goes from the app to the console and back as a corrected amount 
   await attendance.getByRole("button", { name: "Correct attendance" }).click();
   await expect(page.getByRole("cell", { name: /Half day → Present.*foreman/ })).toBeVisible();
 
-  await page.getByLabel("Reply").fill("We corrected it to a full day.");
   await page.getByRole("button", { name: "Send reply" }).click();
 
   await expect(app.getByText("We corrected it to a full day.")).toBeVisible();

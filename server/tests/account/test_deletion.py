@@ -107,3 +107,9 @@ async def test_questions_close_but_disputes_stay_open(worker, booking, fetch_all
 
     statuses = {ticket.kind: ticket.status for ticket in await fetch_all(Ticket)}
     assert statuses == {"question": "closed", "dispute": "open"}
+
+
+async def test_agent_cannot_delete_their_account(factory):
+    agent = await factory.create_agent()
+
+    assert (await agent.client.delete("/me")).status_code == 403

@@ -108,3 +108,12 @@ async def test_chat_photo_is_private_until_there_is_a_complaint(console, worker,
     await create_ticket(worker, bookingId=booking.id)
 
     assert (await console.get(f"/chat-photos/{photo_id}")).status_code == 200
+
+
+async def test_reply_to_a_user_who_has_since_deleted_the_account_is_refused(console, worker):
+    ticket_id = await create_ticket(worker)
+    await worker.client.delete("/me")
+
+    response = await console.submit_form(f"/tickets/{ticket_id}/replies", body="Hello Meena")
+
+    assert response.status_code == 404

@@ -1,16 +1,23 @@
-from fastapi import APIRouter, Response
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Response
 
 from sahul.account import deletion
 from sahul.account.export import export_user_data
 from sahul.account.schemas import DeletionPreview
-from sahul.auth.dependencies import CurrentMember, CurrentUser
+from sahul.auth.dependencies import CurrentMember, require_role
+from sahul.auth.service import Principal
 from sahul.core.dependencies import RequestContext
+from sahul.users.models import Role
 
 router = APIRouter()
 
+# Agents are excluded, because deletion would erase their name from the audit log.
+DeletableUser = Annotated[Principal, Depends(require_role(None, Role.WORKER, Role.SEEKER))]
+
 
 @router.delete("/me", status_code=204)
-async def delete_account(context: RequestContext, user: CurrentUser) -> None:
+async def delete_account(context: RequestContext, user: DeletableUser) -> None:
     await deletion.delete_account(context, user.id)
 
 

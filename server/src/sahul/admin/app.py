@@ -83,7 +83,9 @@ def _add_error_pages(console: FastAPI) -> None:
 
     @console.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> Response:
-        return _render_error(request, error.status_code, error.detail)
+        return _render_error(
+            request, error.status_code, "This address is not a page of the console."
+        )
 
 
 def create_console(runtime: Runtime) -> FastAPI:

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 import structlog
 from sqlalchemy import select, update
 
-from sahul.adapters.mail import MailError
+from sahul.adapters.mail import Mailer, MailError
 from sahul.core.context import Context, Runtime
 from sahul.core.translation import Language
 from sahul.support.models import Ticket
@@ -43,20 +43,27 @@ async def _claim_due_tickets(runtime: Runtime) -> Sequence[Ticket]:
         return (await context.session.scalars(claim.returning(Ticket))).all()
 
 
+async def _send_mail(runtime: Runtime, mailer: Mailer, address: str, ticket: Ticket) -> bool:
+    """Return whether the mail server accepted the mail."""
+    subject = f"[Sahul {ticket.kind}] {get_subject(Language.ENGLISH, ticket)}"
+    link = f"{runtime.settings.public_url}/admin/tickets/{ticket.id}"
+    try:
+        await mailer.send_mail(address, subject, f"{ticket.body or ''}\n\n{link}".lstrip())
+    except MailError as error:
+        logger.warning("ticket mail not sent", reason=str(error))
+        return False
+    async with runtime.open_context() as context:
+        await context.session.execute(
+            update(Ticket).where(Ticket.id == ticket.id).values(mail_due_at=None)
+        )
+    return True
+
+
 async def _send_due_mails(runtime: Runtime) -> None:
     mailer, address = runtime.adapters.mailer, runtime.settings.support_email
     if mailer is None or address is None:
         return
     while tickets := await _claim_due_tickets(runtime):
-        for ticket in tickets:
-            subject = f"[Sahul {ticket.kind}] {get_subject(Language.ENGLISH, ticket)}"
-            link = f"{runtime.settings.public_url}/admin/tickets/{ticket.id}"
-            try:
-                await mailer.send_mail(address, subject, f"{ticket.body or ''}\n\n{link}".lstrip())
-            except MailError as error:
-                logger.warning("ticket mail not sent", reason=str(error))
-                return
-            async with runtime.open_context() as context:
-                await context.session.execute(
-                    update(Ticket).where(Ticket.id == ticket.id).values(mail_due_at=None)
-                )
+        results = [await _send_mail(runtime, mailer, address, ticket) for ticket in tickets]
+        if not any(results):
+            return

@@ -32,6 +32,17 @@ async def lock_ticket(
     return ticket
 
 
+async def lock_ticket_and_user(
+    context: Context, ticket_id: UUID, *conditions: ColumnElement[bool]
+) -> Ticket:
+    """Lock the user first, so that no text is added during or after the user's deletion."""
+    user_id = await context.session.scalar(select(Ticket.user_id).where(Ticket.id == ticket_id))
+    if user_id is None:
+        raise NotFoundError
+    await lock_user(context, user_id)
+    return await lock_ticket(context, ticket_id, *conditions)
+
+
 def set_ticket_status(context: Context, ticket: Ticket, status: TicketStatus) -> None:
     # A second message from the user must not move a waiting ticket to the back of the queue.
     if not ticket.status == status == TicketStatus.OPEN:
@@ -141,7 +152,7 @@ async def add_agent_reply(
     request: TicketMessageRequest,
     status: TicketStatus,
 ) -> None:
-    """The caller must hold the lock of `ticket`."""
+    """The caller must have loaded `ticket` with `lock_ticket_and_user`."""
     _, is_new = await _store_message(context, ticket, agent_id, request)
     if is_new:
         set_ticket_status(context, ticket, status)

@@ -32,7 +32,9 @@ class PayoutForm(Schema):
 
 
 async def _lock_undecided_request(context: Context, ticket_id: UUID) -> Ticket:
-    ticket = await service.lock_ticket(context, ticket_id, Ticket.kind == TicketKind.REDEEM)
+    ticket = await service.lock_ticket_and_user(
+        context, ticket_id, Ticket.kind == TicketKind.REDEEM
+    )
     if ticket.status == TicketStatus.CLOSED:
         raise ConsoleError("This request is already closed. Reload this page.")
     return ticket

@@ -102,7 +102,7 @@ async def reply_to_ticket(
     ticket_id: PathId,
     form: Annotated[ReplyForm, Form()],
 ) -> Response:
-    ticket = await service.lock_ticket(context, ticket_id)
+    ticket = await service.lock_ticket_and_user(context, ticket_id)
     status = TicketStatus.CLOSED if form.closes_ticket else TicketStatus.ANSWERED
     action = AuditAction.TICKET_CLOSED if form.closes_ticket else AuditAction.TICKET_ANSWERED
     await service.add_agent_reply(context, agent.id, ticket, form, status)

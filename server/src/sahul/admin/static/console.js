@@ -6,6 +6,15 @@ function showError(form, message) {
   alert.hidden = false;
 }
 
+/** Copies unsent text from the other forms to `page`, such as a reply begun before a correction. */
+function copyDrafts(page, postedForm) {
+  for (const { form, name, value } of document.querySelectorAll("textarea")) {
+    if (form === postedForm) continue;
+    const field = page.querySelector(`[action="${form.getAttribute("action")}"] [name="${name}"]`);
+    if (field) field.value = value;
+  }
+}
+
 // Posts in the background, so that a refusal appears in the form and keeps what was typed.
 async function postForm(form, submitter) {
   const body = new URLSearchParams(new FormData(form, submitter));
@@ -15,6 +24,7 @@ async function postForm(form, submitter) {
     showError(form, page.getElementById("error-message")?.textContent ?? FAILURE_MESSAGE);
     return;
   }
+  copyDrafts(page, form);
   // Navigating would load the page again, and log what it shows a second time.
   if (response.redirected) history.pushState(null, "", response.url);
   document.title = page.title;
