@@ -6,7 +6,9 @@ import { buildSeeker, buildWorker } from "../../support/users";
 
 async function pressButton(name) {
   const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 test("choosing a language switches the screen at once", async () => {

@@ -28,7 +28,9 @@ const TICKET_ROUTES = {
 
 async function pressButton(name) {
   const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 test("quick answers open with no network", async () => {
