@@ -64,3 +64,11 @@ test("the calendar of a booking that has not started says when it starts", async
   expect(await screen.findByText(/Attendance starts on/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "This is wrong" })).toBeNull();
 });
+
+test("the builder opens the pay sheet from a booking with wages due", async () => {
+  await renderBooking({ earnedAmount: 80_000, amountDue: 80_000 });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Pay wages" }));
+
+  expect(await screen.findByText("Pay Meena Devi")).toBeOnTheScreen();
+});
