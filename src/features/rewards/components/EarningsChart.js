@@ -38,10 +38,11 @@ export default function EarningsChart({ months, selectedMonth, onSelect, label }
             barWidth={width / months.length - spacing.md}
             barBorderRadius={spacing.sm}
             spacing={spacing.md}
-            initialSpacing={spacing.md / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisExtraHeight={0}
             yAxisLabelWidth={0}
+            yAxisThickness={0}
             hideYAxisText
             hideAxesAndRules
             disableScroll
@@ -69,6 +70,11 @@ export default function EarningsChart({ months, selectedMonth, onSelect, label }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", marginHorizontal: -spacing.md / 2 },
-  chart: { ...StyleSheet.absoluteFillObject, overflow: "hidden", pointerEvents: "none" },
+  chart: {
+    ...StyleSheet.absoluteFillObject,
+    left: spacing.md / 2,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
   column: { flex: 1, alignItems: "center", paddingTop: CHART_HEIGHT + spacing.sm },
 });
