@@ -128,7 +128,13 @@ def _build_search_query() -> Select[*tuple[Any, ...]]:
         .table_valued("skill", "is_match")
         .render_derived("skills")
     )
-    buckets = select(pins, skills).join_from(pins, skills, true()).subquery("buckets")
+    # Presorted, so that other skills are read only when the chosen one does not fill the page.
+    buckets = (
+        select(pins, skills)
+        .join_from(pins, skills, true())
+        .order_by(skills.c.is_match.desc())
+        .subquery("buckets")
+    )
     best_buckets = _select_best_workers(buckets, 1).subquery("best_buckets")
     ranked = _select_best_workers(best_buckets, _ROW_LIMIT).subquery("ranked")
     return (
