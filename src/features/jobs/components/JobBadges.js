@@ -6,7 +6,7 @@ export default function JobBadges({ job }) {
   const { t } = useTranslation();
   return (
     <>
-      {job.isFairWage ? <Badge icon="cash" tone="blue" label={t("jobs.fairWage")} /> : null}
+      {job.isFairWage ? <Badge icon="thumbs-up" tone="blue" label={t("jobs.fairWage")} /> : null}
       {job.featured ? <Badge icon="flash" tone="amber" label={t("jobs.featured")} /> : null}
     </>
   );

@@ -21,7 +21,7 @@ export default function WageGuidance({ control, guide }) {
       ) : null}
       <Notice
         tone={isLow ? "amber" : "grey"}
-        icon={isLow ? "warning" : "cash"}
+        icon={isLow ? "warning" : "thumbs-up"}
         title={isLow ? t("jobs.form.belowFairWage") : undefined}
         message={t("jobs.form.referenceRate", reference)}
       />
