@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from "./support";
+import { openLiveApp } from "./support/chat";
 
 const getButton = (scope, name) => scope.getByRole("button", { name });
 
@@ -44,7 +45,7 @@ test("a builder sees a past worker become available and rehires them in one tap"
   await worker.put("/me/availability", { available: false });
   await backend.setClock(`${backend.getDate(6)}T10:00+05:30`);
   const job = await backend.createJob(seeker);
-  const page = await openApp("/seeker/dashboard", { user: seeker });
+  const page = await openLiveApp(openApp, "/seeker/dashboard", { user: seeker });
   await expect(getButton(page, /Meena Devi.*Not available/)).toBeVisible();
 
   await worker.put("/me/availability", { available: true });

@@ -42,6 +42,25 @@ test("a first-time builder creates a site and confirms its position by GPS", asy
   await expect(page.getByRole("heading", { name: "Attendance" })).toBeVisible();
 });
 
+test("dragging the map moves a site's pin and confirms it", async ({ backend, openApp }) => {
+  const seeker = await backend.createSeeker();
+  const site = await backend.createSite(seeker, { lat: undefined, lng: undefined });
+  const page = await openApp(`/sites/${site.id}/edit`, { user: seeker, height: 1100 });
+
+  await page.getByTestId("map").hover();
+  const { x, y } = await page.getByTestId("map").boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 60, y + 60, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText("Location set.")).toBeVisible();
+  await getButton(page, "Save site").click();
+  await expect(getButton(page, "Post progress")).toBeVisible();
+
+  const savedSite = await seeker.get(`/sites/${site.id}`);
+  expect(savedSite.isPositionConfirmed).toBe(true);
+  expect(savedSite.lng).toBeGreaterThan(site.lng);
+});
+
 test("a builder forms a team, names its lead and moves a worker to another site", async ({
   backend,
   openApp,
