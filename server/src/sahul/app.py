@@ -6,7 +6,6 @@ from contextlib import asynccontextmanager
 from datetime import UTC, datetime
 from importlib.metadata import version
 
-import socketio
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -17,7 +16,7 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from sahul.admin.app import create_console
 from sahul.core.context import Adapters, Runtime
 from sahul.core.error_handlers import add_error_handlers
-from sahul.core.middleware import BodyLimitErrorMiddleware, RequestMiddleware
+from sahul.core.middleware import BodyLimitErrorMiddleware, RequestMiddleware, SocketMiddleware
 from sahul.core.scheduler import run_due_tasks
 from sahul.core.schemas import ErrorResponse
 from sahul.core.settings import Settings
@@ -77,7 +76,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = create_api()
     app.state.runtime = runtime
     add_socket_handlers(runtime)
-    app.mount("/socket.io", socketio.ASGIApp(runtime.sockets, socketio_path=None))
     app.mount("/admin", create_console(runtime))
 
     # A route that takes a photo raises this limit with its own `max_body_size`.
@@ -92,4 +90,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
             allow_methods=["*"],
             allow_headers=["*"],
         )
+    app.add_middleware(SocketMiddleware, sockets=runtime.sockets)
     return app

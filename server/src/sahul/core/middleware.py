@@ -3,6 +3,7 @@
 import secrets
 import time
 
+import socketio
 import structlog
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -12,6 +13,19 @@ from sahul.core.errors import TooLargeError
 from sahul.core.translation import parse_accept_language, request_language
 
 logger = structlog.get_logger()
+
+
+class SocketMiddleware:
+    """Hands WebSockets to Socket.IO. It is outermost, since an open socket keeps the stack frames
+    of every layer above it in memory. HTTP is never handed over: Engine.IO has no body limit."""
+
+    def __init__(self, app: ASGIApp, sockets: socketio.AsyncServer) -> None:
+        self.app = app
+        self.socket_app = socketio.ASGIApp(sockets, other_asgi_app=app)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        app = self.socket_app if scope["type"] == "websocket" else self.app
+        await app(scope, receive, send)
 
 
 class RequestMiddleware:
