@@ -1,5 +1,6 @@
 """The HTTP server's configuration."""
 
+import gc
 import signal
 
 import uvicorn
@@ -24,6 +25,8 @@ async def serve_app(app: ASGIApp, host: str, port: int) -> None:
         # Compression doubles the memory of an idle socket.
         ws_per_message_deflate=False,
     )
+    # Everything imported lives as long as the process, so no full collection needs to visit it.
+    gc.freeze()
     # uvicorn raises a handled signal again after its shutdown, which would skip all cleanup.
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, signal.SIG_IGN)
