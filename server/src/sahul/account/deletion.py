@@ -45,7 +45,7 @@ async def get_deletion_preview(context: Context, user_id: UUID) -> DeletionPrevi
     statement = select(
         total_due.filter(Booking.worker_id == user_id),
         total_due.filter(Booking.seeker_id == user_id),
-    ).where(match_party(user_id), Booking.amount_due > 0)
+    ).where(match_party(user_id), Booking.is_due)
     receivable_amount, payable_amount = (await context.session.execute(statement)).one()
     return DeletionPreview(
         receivable_amount=receivable_amount or 0,
@@ -56,9 +56,7 @@ async def get_deletion_preview(context: Context, user_id: UUID) -> DeletionPrevi
 
 async def _dispute_unpaid_bookings(context: Context, seeker_id: UUID) -> None:
     unpaid_bookings = await context.session.execute(
-        select(Booking.worker_id, Booking.id).where(
-            Booking.seeker_id == seeker_id, Booking.amount_due > 0
-        )
+        select(Booking.worker_id, Booking.id).where(Booking.seeker_id == seeker_id, Booking.is_due)
     )
     disputes = [
         Dispute(worker_id, booking_id, DisputeReason.SEEKER_DELETED)

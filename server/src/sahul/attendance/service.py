@@ -16,6 +16,7 @@ from sahul.bookings.access import lock_bookings
 from sahul.bookings.models import Booking
 from sahul.core.context import Context
 from sahul.core.errors import DomainError, NotFoundError
+from sahul.core.id_arrays import match_any_id
 from sahul.core.translation import get_request_language
 from sahul.notifications.service import store_alerts
 
@@ -31,7 +32,7 @@ async def _find_logged_marks(context: Context, marks: Collection[MarkRequest]) -
             AttendanceChange.mark,
             AttendanceChange.device_marked_at,
         ).where(
-            AttendanceChange.booking_id.in_({entry.booking_id for entry in marks}),
+            match_any_id(AttendanceChange.booking_id, {entry.booking_id for entry in marks}),
             AttendanceChange.date.in_({entry.date for entry in marks}),
             AttendanceChange.device_marked_at.in_({entry.marked_at for entry in marks}),
             AttendanceChange.source == ChangeSource.SEEKER,

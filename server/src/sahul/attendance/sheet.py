@@ -4,16 +4,16 @@ from collections.abc import Collection
 from dataclasses import dataclass, field
 from datetime import date
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Date, Uuid, column, func, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import func, select
 
 from sahul.attendance.models import Attendance, AttendanceChange, ChangeSource, Mark
 from sahul.attendance.timing import MarkTime
 from sahul.bookings.models import Booking
 from sahul.bookings.settlement import settle_bookings
 from sahul.core.context import Context
+from sahul.core.row_arrays import build_bulk_insert, unnest_rows
 from sahul.sites.assignments import select_assigned_site_id
 
 DayKey = tuple[UUID, date]
@@ -49,14 +49,9 @@ class SheetDay:
 
 async def load_days(context: Context, keys: Collection[DayKey]) -> dict[DayKey, SheetDay]:
     """Load the days, with or without an attendance row, of bookings that the caller has locked."""
-    requested = (
-        func.unnest(
-            literal([booking_id for booking_id, _ in keys], ARRAY(Uuid)),
-            literal([day for _, day in keys], ARRAY(Date)),
-        )
-        .table_valued(column("booking_id", Uuid), column("date", Date))
-        .render_derived()
-    )
+    if not keys:
+        return {}
+    requested = unnest_rows(Attendance, [{"booking_id": id_, "date": day} for id_, day in keys])
     rows = await context.session.execute(
         select(
             requested.c.booking_id,
@@ -87,6 +82,7 @@ async def save_days(context: Context, days: Collection[SheetDay]) -> None:
     """Store the changed marks with their log, and settle the bookings."""
     rows = [
         {
+            "id": uuid4(),
             "booking_id": day.booking_id,
             "date": day.date,
             "site_id": day.site_id,
@@ -99,19 +95,15 @@ async def save_days(context: Context, days: Collection[SheetDay]) -> None:
     ]
     if not rows:
         return
-    upsert = insert(Attendance)
+    upsert = build_bulk_insert(Attendance, rows)
     await context.session.execute(
         upsert.on_conflict_do_update(
             index_elements=[Attendance.booking_id, Attendance.date],
             set_={
                 name: upsert.excluded[name] for name in ("mark", "marked_at", "device_marked_at")
             },
-        ),
-        rows,
+        )
     )
-    await context.session.execute(
-        # Without `render_nulls`, rows with and without a previous mark are separate statements.
-        insert(AttendanceChange).execution_options(render_nulls=True),
-        [change for day in days for change in day.unsaved_changes],
-    )
+    changes = [change for day in days for change in day.unsaved_changes]
+    await context.session.execute(build_bulk_insert(AttendanceChange, changes))
     await settle_bookings(context, {day.booking_id for day in days if day.unsaved_changes})

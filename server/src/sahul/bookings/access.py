@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, or_, select
 from sahul.bookings.models import Booking
 from sahul.core.context import Context
 from sahul.core.errors import NotFoundError
+from sahul.core.id_arrays import match_any_id
 
 
 def match_party(user_id: UUID) -> ColumnElement[bool]:
@@ -28,7 +29,7 @@ async def lock_bookings(
     """Lock the bookings that match, in id order so that concurrent batches cannot deadlock."""
     statement = (
         select(Booking)
-        .where(Booking.id.in_(booking_ids), *conditions)
+        .where(match_any_id(Booking.id, booking_ids), *conditions)
         .order_by(Booking.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)

@@ -8,6 +8,7 @@ from sqlalchemy import ScalarSelect, func, select, update
 from sahul.attendance.models import Attendance, Mark
 from sahul.bookings.models import Booking
 from sahul.core.context import Context
+from sahul.core.id_arrays import match_any_id
 from sahul.payments.models import Payment, PaymentStatus
 
 
@@ -31,7 +32,7 @@ async def recalculate_totals(context: Context, booking_ids: Collection[UUID]) ->
     """The caller must have locked the bookings before it changed their rows."""
     statement = (
         update(Booking)
-        .where(Booking.id.in_(booking_ids))
+        .where(match_any_id(Booking.id, booking_ids))
         .values(
             present_days=_count_days(Mark.PRESENT),
             half_days=_count_days(Mark.HALF),

@@ -40,7 +40,7 @@ class Booking(Base):
         Index(None, "status", "start_date"),
         Index(None, "status", "end_date"),
         Index(None, "site_id", "end_date"),
-        Index("ix_bookings_due", "seeker_id", postgresql_where=text("amount_due > 0")),
+        Index("ix_bookings_due", "seeker_id", "end_date", postgresql_where=text("is_due")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -69,6 +69,9 @@ class Booking(Base):
     amount_due: Mapped[int] = mapped_column(
         BigInteger, Computed(f"greatest({_EARNED_SQL} - paid_amount, 0)", persisted=True)
     )
+    # Indexed in place of `amount_due`, so that a day's mark changes no indexed value and
+    # PostgreSQL can update the row without touching its indexes.
+    is_due: Mapped[bool] = mapped_column(Computed(f"{_EARNED_SQL} > paid_amount", persisted=True))
     advance_amount: Mapped[int] = mapped_column(
         BigInteger, Computed(f"greatest(paid_amount - {_EARNED_SQL}, 0)", persisted=True)
     )

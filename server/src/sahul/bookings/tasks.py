@@ -2,9 +2,10 @@
 
 from collections import Counter
 from collections.abc import AsyncIterator, Collection
-from datetime import time, timedelta
+from datetime import date, time, timedelta
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select
+from sqlalchemy.orm import Mapped
 
 from sahul.bookings.access import lock_bookings
 from sahul.bookings.alerts import build_booking_alert
@@ -20,10 +21,15 @@ BATCH_SIZE = 1000
 
 
 async def _lock_batches(
-    context: Context, *conditions: ColumnElement[bool]
+    context: Context, status: BookingStatus, date_column: Mapped[date], last_date: date
 ) -> AsyncIterator[Collection[Booking]]:
-    """Yield locked batches until no booking matches, so the caller must change each one."""
-    statement = select(Booking.id).where(*conditions).limit(BATCH_SIZE)
+    """Yield locked batches of the bookings with `status` and a `date_column` up to `last_date`.
+
+    It ends when none is left, so the caller must change the status of each one.
+    """
+    conditions = (Booking.status == status, date_column <= last_date)
+    # Without the index's order, the planner expects many matches and scans the whole table.
+    statement = select(Booking.id).where(*conditions).order_by(date_column).limit(BATCH_SIZE)
     while booking_ids := (await context.session.scalars(statement)).all():
         yield (await lock_bookings(context, booking_ids, *conditions)).values()
         # Every booking changes at midnight, and one transaction would hold all their locks.
@@ -42,18 +48,18 @@ async def _notify_both_sides(context: Context, bookings: Collection[Booking], ki
 
 
 async def complete_ended_bookings(context: Context) -> None:
-    async for bookings in _lock_batches(
-        context, Booking.status.in_(UNFINISHED_STATUSES), Booking.end_date < context.today
-    ):
-        for booking in bookings:
-            booking.status = BookingStatus.COMPLETED
-            booking.completed_at = get_start_of_day(booking.end_date + timedelta(days=1))
-        await settle_bookings(context, [booking.id for booking in bookings])
+    yesterday = context.today - timedelta(days=1)
+    for status in UNFINISHED_STATUSES:
+        async for bookings in _lock_batches(context, status, Booking.end_date, yesterday):
+            for booking in bookings:
+                booking.status = BookingStatus.COMPLETED
+                booking.completed_at = get_start_of_day(booking.end_date + timedelta(days=1))
+            await settle_bookings(context, [booking.id for booking in bookings])
 
 
 async def activate_started_bookings(context: Context) -> None:
     async for bookings in _lock_batches(
-        context, Booking.status == BookingStatus.UPCOMING, Booking.start_date <= context.today
+        context, BookingStatus.UPCOMING, Booking.start_date, context.today
     ):
         for booking in bookings:
             booking.status = BookingStatus.ACTIVE

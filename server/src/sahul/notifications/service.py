@@ -9,7 +9,11 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy import CompoundSelect, Select, insert, literal, select
 
 from sahul.core.context import Context
+from sahul.core.row_arrays import build_bulk_insert
 from sahul.notifications.models import Category, Notification
+
+# A daily task stores tens of thousands of alerts, and requests are served between its batches.
+BATCH_SIZE = 2000
 
 
 @dataclass(frozen=True)
@@ -48,10 +52,13 @@ def _request_delivery(context: Context) -> None:
 
 
 async def store_alerts(context: Context, alerts: Sequence[tuple[UUID, Alert]]) -> None:
-    """Store a different alert for each recipient id, in one statement."""
-    if alerts:
-        rows = [{"user_id": user_id, **_build_values(context, alert)} for user_id, alert in alerts]
-        await context.session.execute(insert(Notification), rows)
+    """Store a different alert for each recipient id, in one statement per BATCH_SIZE alerts."""
+    for start_index in range(0, len(alerts), BATCH_SIZE):
+        rows = [
+            {"user_id": user_id, **_build_values(context, alert)}
+            for user_id, alert in alerts[start_index : start_index + BATCH_SIZE]
+        ]
+        await context.session.execute(build_bulk_insert(Notification, rows))
         _request_delivery(context)
 
 

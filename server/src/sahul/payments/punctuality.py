@@ -5,10 +5,11 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import case, func, select
-from sqlalchemy.dialects.postgresql import insert
 
 from sahul.bookings.models import Booking
 from sahul.core.context import Context
+from sahul.core.id_arrays import match_any_id
+from sahul.core.row_arrays import build_bulk_insert
 from sahul.payments.models import Payment, PaymentMethod, PaymentStatus, WagePunctuality
 from sahul.payments.rules import GRACE_PERIOD
 from sahul.users.models import SeekerProfile
@@ -35,7 +36,7 @@ async def _update_profiles(context: Context, changes: dict[UUID, Counter[bool | 
     """`changes` holds, per seeker id, the change in the number of bookings of each outcome."""
     profiles = await context.session.scalars(
         select(SeekerProfile)
-        .where(SeekerProfile.user_id.in_(changes))
+        .where(match_any_id(SeekerProfile.user_id, changes))
         .order_by(SeekerProfile.user_id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
@@ -64,7 +65,7 @@ async def update_punctuality(context: Context, bookings: Sequence[Booking]) -> N
     result = await context.session.execute(
         select(Booking.id, Booking.seeker_id, WagePunctuality.is_on_time, outcome)
         .outerjoin(WagePunctuality)
-        .where(Booking.id.in_(completed_ids))
+        .where(match_any_id(Booking.id, completed_ids))
     )
     rows = []
     changes: dict[UUID, Counter[bool | None]] = defaultdict(Counter)
@@ -76,7 +77,7 @@ async def update_punctuality(context: Context, bookings: Sequence[Booking]) -> N
     if not rows:
         return
 
-    statement = insert(WagePunctuality).values(rows)
+    statement = build_bulk_insert(WagePunctuality, rows)
     await context.session.execute(
         statement.on_conflict_do_update(
             index_elements=["booking_id"], set_={"is_on_time": statement.excluded.is_on_time}

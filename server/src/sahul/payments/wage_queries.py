@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, func, literal_column, select, true
+from sqlalchemy import ColumnElement, Row, Select, func, select, true
 
 from sahul.auth.service import Principal
 from sahul.bookings.models import Booking
@@ -28,8 +28,6 @@ from sahul.sites.access import get_site
 from sahul.sites.models import Site
 from sahul.users.models import Role, WorkerProfile
 
-# Rendered as a literal, so that the planner can use the partial index on bookings with dues.
-IS_DUE = Booking.amount_due > literal_column("0")
 _PAYABLE_AMOUNT = Booking.amount_due - Booking.pending_amount
 
 _BALANCE_QUERY = (
@@ -46,7 +44,7 @@ _BALANCE_QUERY = (
 
 
 def match_overdue(context: Context) -> ColumnElement[bool]:
-    return IS_DUE & (Booking.completed_at < rules.get_overdue_cutoff(context.today))
+    return Booking.is_due & (Booking.completed_at < rules.get_overdue_cutoff(context.today))
 
 
 def _match_party(user: Principal) -> ColumnElement[bool]:
@@ -111,7 +109,7 @@ async def fetch_due_page(
     context: Context, user: Principal, page: PageQuery, site_id: UUID | None
 ) -> Page[WageBalance]:
     """The booking that ended first comes first, which puts the overdue ones on top."""
-    statement = _BALANCE_QUERY.where(_match_party(user), IS_DUE)
+    statement = _BALANCE_QUERY.where(_match_party(user), Booking.is_due)
     if site_id:
         statement = statement.where(Booking.site_id == site_id)
     rows, cursor = await fetch_page(
@@ -125,7 +123,7 @@ async def build_pay_run_preview(context: Context, seeker_id: UUID, site_id: UUID
     statement = (
         _BALANCE_QUERY.add_columns(func.count().over().label("total_count"))
         .where(Booking.seeker_id == seeker_id, Booking.site_id == site.id)
-        .where(IS_DUE, _PAYABLE_AMOUNT > 0)
+        .where(Booking.is_due, _PAYABLE_AMOUNT > 0)
         .order_by(Booking.end_date, WorkerUser.display_name, Booking.id)
         .limit(MAX_PAY_RUN_SIZE)
     )
@@ -144,7 +142,7 @@ def _select_dues(context: Context, seeker_id: UUID) -> Select[*tuple[Any, ...]]:
         func.count().filter(match_overdue(context)).label("overdue_count"),
         func.sum(func.greatest(_PAYABLE_AMOUNT, 0)).label("payable_amount"),
         func.count().filter(_PAYABLE_AMOUNT > 0).label("payable_count"),
-    ).where(Booking.seeker_id == seeker_id, IS_DUE)
+    ).where(Booking.seeker_id == seeker_id, Booking.is_due)
 
 
 def _select_pending(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
@@ -191,7 +189,7 @@ async def sum_earnings(context: Context, worker_id: UUID) -> Earnings:
         select(
             func.coalesce(func.sum(Booking.paid_amount), 0).label("received_amount"),
             func.coalesce(func.sum(Booking.amount_due), 0).label("amount_due"),
-            func.count().filter(IS_DUE).label("due_count"),
+            func.count().filter(Booking.is_due).label("due_count"),
         )
         .where(Booking.worker_id == worker_id)
         .subquery()

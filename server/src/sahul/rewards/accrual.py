@@ -9,6 +9,7 @@ from sqlalchemy import func, insert, select, update
 
 from sahul.bookings.models import Booking, BookingStatus
 from sahul.core.context import Context
+from sahul.core.id_arrays import match_any_id
 from sahul.notifications.models import Category
 from sahul.notifications.service import Alert, store_alerts
 from sahul.ratings.models import Rating
@@ -30,7 +31,7 @@ async def _calculate_cashback_entries(
         select(Rating.booking_id, func.count(Reward.id), func.coalesce(func.sum(Reward.amount), 0))
         .join(Booking, (Booking.id == Rating.booking_id) & (Booking.worker_id == Rating.to_user_id))
         .outerjoin(Reward, is_cashback)
-        .where(Rating.booking_id.in_(bookings), Rating.stars >= rules.CASHBACK_MIN_STARS)
+        .where(match_any_id(Rating.booking_id, bookings), Rating.stars >= rules.CASHBACK_MIN_STARS)
         .group_by(Rating.booking_id)
     )
     entries = []
@@ -77,7 +78,7 @@ async def _update_standings(
         COMPLETED_DAYS.label("completed_days"),
         HAS_LED_TEAM.label("has_led_team"),
         LAST_PAID_MILESTONE.label("last_paid_milestone"),
-    ).where(WorkerProfile.user_id.in_(bookings_by_worker))
+    ).where(match_any_id(WorkerProfile.user_id, bookings_by_worker))
 
     changes, new_levels, bonus_entries = [], {}, []
     for row in await context.session.execute(statement):

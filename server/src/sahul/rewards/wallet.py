@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 
 from sahul.core.context import Context
 from sahul.core.errors import ConflictError, InvalidInputError
+from sahul.core.id_arrays import match_any_id
 from sahul.core.idempotency import insert_once
 from sahul.notifications.models import Category
 from sahul.notifications.service import notify_users
@@ -31,7 +32,7 @@ async def lock_wallets(context: Context, worker_ids: Collection[UUID]) -> None:
     """A worker's profile row serializes the writes to that worker's rewards."""
     await context.session.execute(
         select(WorkerProfile.user_id)
-        .where(WorkerProfile.user_id.in_(worker_ids))
+        .where(match_any_id(WorkerProfile.user_id, worker_ids))
         .order_by(WorkerProfile.user_id)
         .with_for_update(key_share=True)
     )

@@ -680,6 +680,15 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column(
+            "is_due",
+            sa.Boolean(),
+            sa.Computed(
+                "rate_per_day::bigint * (2 * present_days + half_days) / 2 > paid_amount",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
             "advance_amount",
             sa.BigInteger(),
             sa.Computed(
@@ -710,9 +719,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_bookings_due",
         "bookings",
-        ["seeker_id"],
+        ["seeker_id", "end_date"],
         unique=False,
-        postgresql_where=sa.text("amount_due > 0"),
+        postgresql_where=sa.text("is_due"),
     )
     op.create_index(op.f("ix_bookings_job_id"), "bookings", ["job_id"], unique=False)
     op.create_index(
