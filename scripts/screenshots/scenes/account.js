@@ -1,6 +1,5 @@
 import { PHOTO_PATH } from "../../../test/e2e/support";
-
-export const isSeeded = false;
+import stallRequests from "../stallRequests";
 
 const createNewUser = ({ backend }) => backend.signIn();
 
@@ -12,6 +11,22 @@ async function submitPhone({ page, t, backend }) {
 export default [
   { name: "language", route: "/language" },
   { name: "phone", route: "/phone", states: ["offline"] },
+  {
+    name: "phone-invalid",
+    route: "/phone",
+    async steps({ page, t }) {
+      await page.getByLabel(t("auth.phone")).fill("12345");
+      await page.getByRole("button", { name: t("auth.getCode") }).click();
+    },
+  },
+  {
+    name: "phone-submitting",
+    route: "/phone",
+    async steps(context) {
+      await stallRequests(context.page);
+      await submitPhone(context);
+    },
+  },
   {
     name: "otp",
     route: "/phone",
@@ -39,6 +54,12 @@ export default [
       await page.getByLabel(t("profile.dailyRate")).fill("850");
       await page.getByLabel(t("profile.pinCode")).fill("411001");
     },
+  },
+  {
+    name: "worker-form-errors",
+    login: createNewUser,
+    route: "/onboarding/worker",
+    steps: ({ page, t }) => page.getByRole("button", { name: t("common.continue") }).click(),
   },
   {
     name: "seeker-form-errors",
@@ -72,5 +93,6 @@ export default [
   },
   { name: "seeker-profile", login: ({ backend }) => backend.createSeeker(), route: "/profile" },
   { name: "queue-empty", login: ({ backend }) => backend.createSeeker(), route: "/queue" },
+  { name: "agent", login: "agent", route: "/agent" },
   { name: "not-found", route: "/no-such-page" },
 ];

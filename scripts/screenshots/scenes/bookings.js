@@ -1,9 +1,11 @@
 export { isSeeded, setUp } from "./attendance";
 
+const STATES = ["loading", "error", "offline"];
+
 const getWorker = ({ data }) => data.workers[0];
 
 export default [
-  { name: "my-work", login: getWorker, route: "/worker/my-work", states: ["loading", "error"] },
+  { name: "my-work", login: getWorker, route: "/worker/my-work", states: STATES },
   { name: "my-work-past", login: getWorker, route: "/worker/my-work?tab=past" },
   {
     name: "my-work-empty",
@@ -32,7 +34,13 @@ export default [
     name: "seeker-upcoming",
     login: ({ data }) => data.seeker,
     route: ({ data }) => `/bookings/${data.upcomingBooking.id}`,
-    states: ["offline"],
+    states: STATES,
+  },
+  {
+    name: "cancel",
+    login: ({ data }) => data.seeker,
+    route: ({ data }) => `/bookings/${data.upcomingBooking.id}`,
+    steps: ({ page, t }) => page.getByRole("button", { name: t("bookings.cancel.action") }).click(),
   },
   {
     name: "check-in-denied",

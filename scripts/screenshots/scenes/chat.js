@@ -1,7 +1,9 @@
-import { PHOTO_PATH } from "../../../test/e2e/support";
+import { goOffline, PHOTO_PATH } from "../../../test/e2e/support";
 import { sendChatPhoto } from "../../../test/e2e/support/chat";
 
 export const isSeeded = false;
+
+const STATES = ["loading", "error", "offline"];
 
 async function createThread(worker, job, messages = []) {
   const { id } = await worker.post("/threads", { jobId: job.id });
@@ -41,14 +43,31 @@ const getSeeker = ({ data }) => data.seeker;
 const room = { login: getWorker, route: ({ data }) => `/threads/${data.threadId}` };
 const pressButton = (page, name) => page.getByRole("button", { name, exact: true }).click();
 
+async function sendWhileOffline({ page, t }) {
+  await goOffline(page);
+  await page.getByRole("textbox", { name: t("chat.message") }).fill("मैं समय पर पहुँच जाऊँगा");
+  await pressButton(page, t("common.send"));
+}
+
 export default [
-  { name: "threads", login: getSeeker, route: "/seeker/chat", states: ["loading"] },
+  { name: "threads", login: getSeeker, route: "/seeker/chat", states: STATES },
   { name: "threads-empty", login: ({ backend }) => backend.createWorker(), route: "/worker/chat" },
-  { name: "room", ...room, states: ["loading", "error", "offline"] },
+  { name: "room", ...room, states: STATES },
+  { name: "room-queued", ...room, steps: sendWhileOffline },
+  {
+    name: "queue",
+    ...room,
+    async steps(context) {
+      await sendWhileOffline(context);
+      const name = context.t("offline.offlineWaiting", { total: 1 });
+      await context.page.getByRole("button", { name }).click();
+    },
+  },
   {
     name: "room-empty",
     login: getWorker,
     route: ({ data }) => `/threads/open?jobId=${data.newJob.id}`,
+    states: ["loading", "error"],
   },
   {
     name: "room-blocked",
@@ -76,11 +95,16 @@ export default [
     },
   },
   { name: "photo-viewer", ...room, steps: ({ page, t }) => pressButton(page, t("chat.photo")) },
-  { name: "notifications", login: getWorker, route: "/notifications", states: ["error"] },
+  { name: "notifications", login: getWorker, route: "/notifications", states: STATES },
   {
     name: "notifications-empty",
     login: ({ backend }) => backend.createSeeker(),
     route: "/notifications",
   },
-  { name: "notification-settings", login: getWorker, route: "/settings/notifications" },
+  {
+    name: "notification-settings",
+    login: getWorker,
+    route: "/settings/notifications",
+    states: STATES,
+  },
 ];

@@ -1,3 +1,5 @@
+import stallRequests from "../stallRequests";
+
 const STATES = ["loading", "error", "offline"];
 const NASHIK_SITE = { name: "Godavari Heights", pinCode: "422001", lat: 20.02, lng: 73.76 };
 const APPLICANTS = [
@@ -55,7 +57,7 @@ export default [
   { name: "home", login: "Ramesh Kumar", route: "/worker/home", states: STATES },
   { name: "home-unverified", login: "Sanjay Paswan", route: "/worker/home" },
   { name: "home-empty", login: asRemoteWorker, route: "/worker/home" },
-  { name: "search", login: "Ramesh Kumar", route: "/worker/search" },
+  { name: "search", login: "Ramesh Kumar", route: "/worker/search", states: STATES },
   { name: "search-empty", login: asRemoteWorker, route: "/worker/search" },
   {
     name: "search-filters",
@@ -75,6 +77,15 @@ export default [
   },
   { name: "search-map-empty", login: asRemoteWorker, route: "/worker/search", steps: openMap },
   { name: "detail", login: "Ramesh Kumar", route: getJobRoute, states: STATES },
+  {
+    name: "detail-submitting",
+    login: "Ramesh Kumar",
+    route: getJobRoute,
+    async steps(scene) {
+      await stallRequests(scene.page);
+      await pressControl("button", (t) => t("applications.action.prebook"))(scene);
+    },
+  },
   { name: "detail-applied", login: ({ data }) => data.applicant, route: getJobRoute },
   {
     name: "detail-unverified",
@@ -86,7 +97,9 @@ export default [
     name: "applications",
     login: ({ data }) => data.applicant,
     route: "/worker/my-work?tab=applications",
+    states: STATES,
   },
+  { name: "applications-empty", login: asRemoteWorker, route: "/worker/my-work?tab=applications" },
   { name: "own-jobs", login: "Patil Builders", route: "/seeker/jobs", states: STATES },
   {
     name: "own-jobs-past",
@@ -96,7 +109,16 @@ export default [
   },
   { name: "own-jobs-empty", login: "Anita Deshmukh", route: "/seeker/jobs" },
   { name: "own-detail", login: asSeeker, route: getJobRoute, options: { height: 1200 } },
-  { name: "post", login: "Patil Builders", route: "/jobs/new" },
+  { name: "post", login: "Patil Builders", route: "/jobs/new", states: STATES },
+  {
+    name: "post-errors",
+    login: asSeeker,
+    route: "/jobs/new",
+    async steps(scene) {
+      await scene.page.getByRole("textbox", { name: scene.t("jobs.form.ratePerDay") }).fill("");
+      await pressControl("button", (t) => t("jobs.form.post"))(scene);
+    },
+  },
   { name: "post-no-site", login: "Anita Deshmukh", route: "/jobs/new" },
   {
     name: "edit-low-rate",
@@ -104,6 +126,7 @@ export default [
     route: ({ data }) => `/jobs/${data.job.id}/edit`,
     steps: ({ page, t }) =>
       page.getByRole("textbox", { name: t("jobs.form.ratePerDay") }).fill("700"),
+    states: ["loading", "error"],
     options: { height: 1200 },
   },
   { name: "applicants", login: asSeeker, route: getApplicantsRoute, states: STATES },

@@ -1,4 +1,7 @@
 import completeWork from "../../../test/e2e/support/completedWork";
+import stallRequests from "../stallRequests";
+
+const STATES = ["loading", "error", "offline"];
 
 export async function setUp({ backend }) {
   const seeker = await backend.createSeeker({ orgName: "Kulkarni Constructions" });
@@ -25,12 +28,7 @@ function buyBoost({ page, t }) {
 }
 
 export default [
-  {
-    name: "progress",
-    login: "worker",
-    route: "/worker/progress",
-    states: ["loading", "error", "offline"],
-  },
+  { name: "progress", login: "worker", route: "/worker/progress", states: STATES },
   { name: "progress-full", login: "worker", route: "/worker/progress", options: { height: 2200 } },
   { name: "progress-new", login: createNewWorker, route: "/worker/progress" },
   {
@@ -44,24 +42,39 @@ export default [
       await page.getByRole("button", { name }).click();
     },
   },
-  { name: "work-history", login: "worker", route: "/worker/work-history" },
-  { name: "wallet", login: "worker", route: "/wallet", states: ["loading"] },
+  { name: "work-history", login: "worker", route: "/worker/work-history", states: STATES },
+  { name: "work-history-empty", login: createNewWorker, route: "/worker/work-history" },
+  { name: "wallet", login: "worker", route: "/wallet", states: STATES },
   { name: "wallet-empty", login: createNewWorker, route: "/wallet" },
-  { name: "reviews", login: "worker", route: ({ user }) => `/reviews/${user.id}` },
+  { name: "reviews", login: "worker", route: ({ user }) => `/reviews/${user.id}`, states: STATES },
+  { name: "reviews-empty", login: createNewWorker, route: ({ user }) => `/reviews/${user.id}` },
   {
     name: "rate",
     login: ({ data }) => data.worker,
     route: ({ data }) => `/bookings/${data.booking.id}/rate`,
     steps: (context) => chooseStars(context, 4),
+    states: STATES,
+  },
+  {
+    name: "rate-submitting",
+    login: ({ data }) => data.worker,
+    route: ({ data }) => `/bookings/${data.booking.id}/rate`,
+    async steps(context) {
+      const { page, t } = context;
+      await chooseStars(context, 4);
+      await stallRequests(page);
+      await page.getByRole("button", { name: t("ratings.send", { count: 1 }) }).click();
+    },
   },
   {
     name: "rate-crew",
     login: getCrewSeeker,
     route: "/ratings",
     steps: (context) => chooseStars(context, 5),
+    states: STATES,
   },
   { name: "rate-crew-empty", login: createNewWorker, route: "/ratings" },
-  { name: "store-worker", login: "worker", route: "/store", states: ["loading"] },
+  { name: "store-worker", login: "worker", route: "/store", states: STATES },
   { name: "store-bought", login: createNewWorker, route: "/store", steps: buyBoost },
   {
     name: "store-running",
