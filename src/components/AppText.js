@@ -5,9 +5,20 @@ import { colors, typography } from "@/assets/theme";
 // Large text grows less with the font scale, so that an amount or a title stays on one line.
 const LARGE_TEXT_MAX_SCALE = 1.1;
 
+// Tamil letters are drawn larger and far wider than those of the other scripts at one font size.
+const TAMIL_SCRIPT_PATTERN = /[\u0b80-\u0bff]/;
+const TAMIL_FONT_SIZE_RATIO = 0.9;
+
+function getScriptStyle(text, fontSize) {
+  if (typeof text !== "string" || !TAMIL_SCRIPT_PATTERN.test(text)) return null;
+  const scaledSize = Math.round(fontSize * TAMIL_FONT_SIZE_RATIO);
+  return { fontSize: Math.max(scaledSize, typography.caption.fontSize) };
+}
+
 /** `variant` is a key of `typography`; `color` is a key of `colors` or a value from the theme. */
 export default function AppText({ variant = "body", color, align, style, ...textProps }) {
-  const isLarge = typography[variant].fontSize >= typography.title.fontSize;
+  const { fontSize } = typography[variant];
+  const isLarge = fontSize >= typography.title.fontSize;
 
   return (
     <Text
@@ -15,6 +26,7 @@ export default function AppText({ variant = "body", color, align, style, ...text
       style={[
         styles.text,
         typography[variant],
+        getScriptStyle(textProps.children, fontSize),
         color && { color: colors[color] ?? color },
         align && { textAlign: align },
         style,

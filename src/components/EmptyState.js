@@ -1,10 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { spacing } from "@/assets/theme";
 
 import AppText from "./AppText";
 import Button from "./Button";
 import IconTile from "./IconTile";
+
+// Below this window height a full-size illustration pushes the action off the screen.
+const SHORT_WINDOW_HEIGHT = 700;
 
 export default function EmptyState({
   icon = "file-tray",
@@ -19,13 +22,14 @@ export default function EmptyState({
   compact = false,
   children,
 }) {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
     <View style={[styles.state, !compact && styles.expanded]}>
       <IconTile
         icon={icon}
         skill={skill}
         tone={tone}
-        size={compact ? 64 : 104}
+        size={compact || isShortWindow ? 64 : 104}
         round
         style={styles.illustration}
       />

@@ -23,6 +23,6 @@ export default function SectionHeader({ title, actionLabel, onAction, right, sty
 const styles = StyleSheet.create({
   // The row is as tall as a touch target; the negative margins give that height back to the layout.
   header: { minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.md },
   action: { maxWidth: "50%" },
 });

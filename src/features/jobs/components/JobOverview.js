@@ -60,13 +60,13 @@ export default function JobOverview({ job }) {
             label={t("jobs.detail.distance")}
           />
         )}
-        <StatTile icon="calendar" tone="violet" value={dates} label={t("jobs.detail.dates")} />
         <StatTile
           icon="people"
           tone="green"
           value={`${job.slotsLeft} / ${job.slots}`}
           label={t("jobs.detail.slotsLeft")}
         />
+        <StatTile icon="calendar" tone="violet" value={dates} label={t("jobs.detail.dates")} />
       </TileGrid>
     </>
   );

@@ -1,0 +1,12 @@
+import { render, screen } from "@testing-library/react-native";
+
+import AppText from "@/components/AppText";
+
+test.each([
+  ["Tamil is set smaller than its variant", "title", "வேலை", 20],
+  ["Tamil is never set below the caption size", "caption", "வேலை", 12],
+  ["other scripts keep their variant's size", "title", "काम", 22],
+])("%s", (_name, variant, text, expectedFontSize) => {
+  render(<AppText variant={variant}>{text}</AppText>);
+  expect(screen.getByText(text)).toHaveStyle({ fontSize: expectedFontSize });
+});
