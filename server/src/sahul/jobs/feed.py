@@ -6,6 +6,7 @@ distance, which a nearest-neighbour index scan returns without reading the other
 """
 
 from dataclasses import dataclass
+from datetime import date
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -140,9 +141,10 @@ def _build_feed_query(
     )
 
 
-async def list_feed_jobs(
-    context: Context, worker: Principal, filters: FeedFilters, page: PageQuery
-) -> Page[FeedJob]:
+def prepare_feed_query(
+    worker: Principal, filters: FeedFilters, page: PageQuery, today: date
+) -> tuple[Select[*tuple[Any, ...]], dict[str, Any]]:
+    """Return the statement and its parameters. It selects one row more than the page holds."""
     area = get_pin_area(filters.pin_code or worker.pin_code or "")
     x, y, z = position.convert_to_cartesian(area.lat, area.lng)
     after_tier, after_chord, after_id = (
@@ -154,12 +156,12 @@ async def list_feed_jobs(
         has_duration_type=filters.duration_type is not None,
         row_count=page.limit + 1,
     )
-    parameters = {
+    return statement, {
         "x": x,
         "y": y,
         "z": z,
         "max_chord": position.convert_arc_to_chord(filters.radius_km * 1000),
-        "today": context.today,
+        "today": today,
         "worker_id": worker.id,
         "skill": worker.skill,
         "role": filters.role,
@@ -168,6 +170,12 @@ async def list_feed_jobs(
         "after_chord": after_chord,
         "after_id": after_id,
     }
+
+
+async def list_feed_jobs(
+    context: Context, worker: Principal, filters: FeedFilters, page: PageQuery
+) -> Page[FeedJob]:
+    statement, parameters = prepare_feed_query(worker, filters, page, context.today)
     connection = await context.session.connection()
     result = await connection.execute(statement, parameters)
     column_names = tuple(result.keys())
