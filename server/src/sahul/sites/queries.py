@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import ColumnElement, Integer, and_, case, cast, func, select
 
 from sahul.applications.models import Application, ApplicationStatus
 from sahul.attendance.models import Attendance, Mark
@@ -112,10 +112,16 @@ async def list_job_overviews(
 
 async def _calculate_labour_cost(context: Context, site_id: UUID) -> LabourCost:
     half_day_count = func.sum(case((Attendance.mark == Mark.PRESENT, 2), else_=1))
-    statement = (
-        select(Booking.role, Booking.rate_per_day, half_day_count)
-        .join(Attendance, Attendance.booking_id == Booking.id)
+    # Summed first, so that a booking is looked up once instead of once per day.
+    totals = (
+        select(Attendance.booking_id, half_day_count.label("half_day_count"))
         .where(Attendance.site_id == site_id, _IS_WORKED)
+        .group_by(Attendance.booking_id)
+        .subquery()
+    )
+    statement = (
+        select(Booking.role, Booking.rate_per_day, cast(func.sum(totals.c.half_day_count), Integer))
+        .join(totals, totals.c.booking_id == Booking.id)
         .group_by(Booking.role, Booking.rate_per_day)
         .order_by(Booking.rate_per_day, Booking.role)
     )
