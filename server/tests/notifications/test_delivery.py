@@ -2,12 +2,12 @@ import asyncio
 from dataclasses import replace
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from dev.fakes.messaging import FakePushSender
 from sahul.adapters.push import PushError
 from sahul.notifications import delivery
-from sahul.notifications.models import Category, Notification
+from sahul.notifications.models import Category, Delivery, Notification
 from sahul.notifications.service import Alert, broadcast_alert
 from sahul.users.models import User
 
@@ -104,6 +104,17 @@ async def test_a_deleted_user_gets_no_push(worker, notify_user, runtime, sender,
     assert sender.call_count == 0
 
 
+async def test_a_notification_deleted_before_its_delivery_is_dropped(
+    worker, notify_user, get_pushes, runtime, fetch_all
+):
+    await notify_user(worker)
+    async with runtime.open_context() as context:
+        await context.session.execute(delete(Notification))
+
+    assert await get_pushes(worker) == []
+    assert await fetch_all(Delivery) == []
+
+
 async def test_a_failed_push_is_retried_with_a_doubling_delay(
     worker, notify_user, get_pushes, sender, clock
 ):
@@ -184,7 +195,7 @@ async def test_a_faulty_message_does_not_block_its_batch(
     await notify_user(worker)
 
     assert len(await get_pushes(worker)) == 1
-    assert await fetch_all(Notification, Notification.delivery_due_at.is_not(None)) == []
+    assert await fetch_all(Delivery) == []
 
 
 async def test_posting_a_job_pushes_to_nearby_workers_of_its_skill(

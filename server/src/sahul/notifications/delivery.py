@@ -2,22 +2,21 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection
 from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import structlog
-from sqlalchemy import case, func, literal, select, update
+from sqlalchemy import ColumnElement, Select, delete, func, literal, select, update
 
 from sahul.adapters.push import PushError, PushMessage, PushTarget
 from sahul.core.context import Context, Runtime
 from sahul.core.id_arrays import match_any_id
 from sahul.core.translation import Language
-from sahul.notifications.inbox import update_notifications
-from sahul.notifications.models import Notification
+from sahul.notifications.models import Delivery, Notification
 from sahul.notifications.rendering import TEMPLATE_COLUMNS, Template, render_template
 from sahul.notifications.schemas import NotificationContent
 from sahul.users.models import User
@@ -42,10 +41,8 @@ class UserPushTarget(PushTarget):
 
 class Recipient(NamedTuple):
     notification_id: UUID
-    attempt_count: int
     is_unread: bool
     user_id: UUID
-    is_deleted: bool
     muted_categories: list[str]
     push_token: str | None
     push_platform: str
@@ -54,40 +51,45 @@ class Recipient(NamedTuple):
 Batch = dict[tuple[Template, Language], list[Recipient]]
 
 
-async def _claim_batch(context: Context) -> Batch:
+async def _claim_deliveries(context: Context) -> dict[UUID, int]:
+    """Lease the due deliveries, and return the attempt count of each by notification id."""
     due_ids = (
-        select(Notification.id)
-        .where(Notification.delivery_due_at <= context.now)
-        .order_by(Notification.delivery_due_at)
+        select(Delivery.notification_id)
+        .where(Delivery.due_at <= context.now)
+        .order_by(Delivery.due_at)
         .limit(BATCH_SIZE)
         .with_for_update(skip_locked=True)
         .cte()
     )
     statement = (
-        update(Notification)
-        .where(Notification.id == due_ids.c.id, User.id == Notification.user_id)
-        .values(
-            delivery_due_at=context.now + LEASE,
-            delivery_attempt_count=Notification.delivery_attempt_count + 1,
-        )
-        .returning(
-            Notification.created_at,
+        update(Delivery)
+        .where(Delivery.notification_id == due_ids.c.notification_id)
+        .values(due_at=context.now + LEASE, attempt_count=Delivery.attempt_count + 1)
+        .returning(Delivery.notification_id, Delivery.attempt_count)
+    )
+    connection = await context.session.connection()
+    return dict((await connection.execute(statement)).all())
+
+
+async def _load_batch(context: Context, notification_ids: Collection[UUID]) -> Batch:
+    statement: Select[*tuple[Any, ...]] = (
+        select(
             User.language,
             *TEMPLATE_COLUMNS,
             Notification.id,
-            Notification.delivery_attempt_count,
             Notification.read_at.is_(None),
             Notification.user_id,
-            User.deleted_at.is_not(None),
             User.muted_categories,
             User.push_token,
             User.push_platform,
         )
+        .join_from(Notification, User, User.id == Notification.user_id)
+        .where(match_any_id(Notification.id, notification_ids), User.deleted_at.is_(None))
+        .order_by(Notification.created_at)
     )
     connection = await context.session.connection()
-    rows = sorted(await connection.execute(statement), key=lambda row: row.created_at)
     batch: Batch = defaultdict(list)
-    for _, language, *values in rows:
+    for language, *values in await connection.execute(statement):
         template = Template(*values[: len(TEMPLATE_COLUMNS)])
         batch[template, language].append(Recipient(*values[len(TEMPLATE_COLUMNS) :]))
     return batch
@@ -102,7 +104,7 @@ def _render_batch(batch: Batch) -> list[tuple[NotificationContent, list[Recipien
             # One faulty message must not hold back the rest of its batch.
             logger.exception("notification cannot be rendered", kind=template.kind)
             continue
-        rendered.append((content, [item for item in recipients if not item.is_deleted]))
+        rendered.append((content, recipients))
     return rendered
 
 
@@ -117,37 +119,43 @@ def _build_push(content: NotificationContent, recipients: list[Recipient]) -> Pu
     return PushMessage(targets, content.title, content.body, content.category, content.link)
 
 
-async def _schedule_retries(context: Context, notification_ids: Sequence[UUID]) -> None:
-    attempt_count = Notification.delivery_attempt_count
-    delay = literal(FIRST_RETRY_DELAY).op("*")(func.power(2, attempt_count - 1))
-    await update_notifications(
-        context,
-        match_any_id(Notification.id, notification_ids),
-        delivery_due_at=case((attempt_count < MAX_ATTEMPT_COUNT, literal(context.now) + delay)),
+async def _delete_deliveries(context: Context, *conditions: ColumnElement[bool]) -> None:
+    await context.session.execute(
+        delete(Delivery).where(*conditions), execution_options={"synchronize_session": False}
+    )
+
+
+async def _schedule_retries(context: Context, notification_ids: Collection[UUID]) -> None:
+    is_claimed = match_any_id(Delivery.notification_id, notification_ids)
+    await _delete_deliveries(context, is_claimed, Delivery.attempt_count >= MAX_ATTEMPT_COUNT)
+    delay = literal(FIRST_RETRY_DELAY).op("*")(func.power(2, Delivery.attempt_count - 1))
+    await context.session.execute(
+        update(Delivery).where(is_claimed).values(due_at=literal(context.now) + delay),
+        execution_options={"synchronize_session": False},
     )
 
 
 async def _complete_deliveries(
-    context: Context, notification_ids: Sequence[UUID], dead_tokens: set[str]
+    context: Context, notification_ids: Collection[UUID], dead_tokens: set[str]
 ) -> None:
     if dead_tokens:
         await remove_push_tokens(context, dead_tokens)
-    await update_notifications(
-        context, match_any_id(Notification.id, notification_ids), delivery_due_at=None
-    )
+    await _delete_deliveries(context, match_any_id(Delivery.notification_id, notification_ids))
 
 
 async def _deliver_batch(runtime: Runtime) -> int:
     """Return the number of notifications claimed."""
     async with runtime.open_context() as context:
-        batch = await _claim_batch(context)
-        rendered = _render_batch(batch)
+        attempt_counts = await _claim_deliveries(context)
+        notification_ids = attempt_counts.keys()
+        if not notification_ids:
+            return 0
+        rendered = _render_batch(await _load_batch(context, notification_ids))
         for content, recipients in rendered:
-            user_ids = [item.user_id for item in recipients if item.attempt_count == 1]
+            user_ids = [
+                item.user_id for item in recipients if attempt_counts[item.notification_id] == 1
+            ]
             context.emit_event("notification:new", user_ids, content)
-    notification_ids = [item.notification_id for group in batch.values() for item in group]
-    if not notification_ids:
-        return 0
 
     pushes = [push for group in rendered if (push := _build_push(*group)).tokens]
     sender = runtime.adapters.push

@@ -24,7 +24,7 @@ def _lock_matching(*conditions: Any) -> ColumnElement[bool]:
     return Notification.id.in_(ids.correlate(None))
 
 
-async def update_notifications(context: Context, *conditions: Any, **values: Any) -> None:
+async def _update_notifications(context: Context, *conditions: Any, **values: Any) -> None:
     await context.session.execute(
         update(Notification).where(_lock_matching(*conditions)).values(values),
         execution_options={"synchronize_session": False},
@@ -40,7 +40,7 @@ async def _delete_notifications(context: Context, *conditions: Any) -> None:
 
 async def _mark_matching_read(context: Context, user_id: UUID, *conditions: Any) -> None:
     is_unread = (Notification.user_id == user_id) & Notification.read_at.is_(None)
-    await update_notifications(context, is_unread, *conditions, read_at=context.now)
+    await _update_notifications(context, is_unread, *conditions, read_at=context.now)
 
 
 async def mark_read(context: Context, user_id: UUID, notification_id: UUID) -> None:
@@ -69,7 +69,7 @@ async def delete_old_notifications(context: Context) -> None:
 
 
 async def _overwrite_parameter(context: Context, actor_id: UUID, name: str, value: str) -> None:
-    await update_notifications(
+    await _update_notifications(
         context,
         Notification.actor_id == actor_id,
         Notification.parameters.has_key(name),

@@ -27,7 +27,6 @@ class Notification(Base):
     __tablename__ = "notifications"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
-        Index(None, "delivery_due_at", postgresql_where=text("delivery_due_at IS NOT NULL")),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
         Index(
             "ix_notifications_chat", "user_id", "link", postgresql_where=text("category = 'chat'")
@@ -44,6 +43,17 @@ class Notification(Base):
     link: Mapped[str]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
-    # NULL once the notification is delivered.
-    delivery_due_at: Mapped[datetime | None]
-    delivery_attempt_count: Mapped[int] = mapped_column(server_default="0")
+
+
+class Delivery(Base):
+    """A notification that is not delivered yet.
+
+    A table of its own, so that delivering rewrites no row or index of the far larger one.
+    """
+
+    __tablename__ = "notification_deliveries"
+
+    # No foreign key, so deleting a notification never waits for a delivery; that one is dropped.
+    notification_id: Mapped[UUID] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime] = mapped_column(index=True)
+    attempt_count: Mapped[int] = mapped_column(server_default="0")

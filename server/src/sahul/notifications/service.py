@@ -6,11 +6,11 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import CompoundSelect, Select, insert, literal, select
+from sqlalchemy import CompoundSelect, Insert, Select, insert, literal, select
 
 from sahul.core.context import Context
 from sahul.core.row_arrays import build_bulk_insert
-from sahul.notifications.models import Category, Notification
+from sahul.notifications.models import Category, Delivery, Notification
 
 # A daily task stores tens of thousands of alerts, and requests are served between its batches.
 BATCH_SIZE = 2000
@@ -40,14 +40,20 @@ def _build_values(context: Context, alert: Alert) -> dict[str, Any]:
         "actor_id": alert.actor_id,
         "parameters": to_jsonable_python(alert.parameters, fallback=str),
         "created_at": context.now,
-        "delivery_due_at": context.now,
     }
 
 
-def _request_delivery(context: Context) -> None:
+async def _insert_and_queue(context: Context, statement: Insert) -> None:
+    """Run the INSERT of notifications `statement`, and queue a delivery for each."""
+
     async def wake_delivery_loop() -> None:
         context.runtime.notifications_stored.set()
 
+    stored = statement.returning(Notification.id).cte()
+    deliveries = select(stored.c.id, literal(context.now))
+    await context.session.execute(
+        insert(Delivery).from_select(["notification_id", "due_at"], deliveries)
+    )
     context.run_after_commit(wake_delivery_loop)
 
 
@@ -58,8 +64,7 @@ async def store_alerts(context: Context, alerts: Sequence[tuple[UUID, Alert]]) -
             {"user_id": user_id, **_build_values(context, alert)}
             for user_id, alert in alerts[start_index : start_index + BATCH_SIZE]
         ]
-        await context.session.execute(build_bulk_insert(Notification, rows))
-        _request_delivery(context)
+        await _insert_and_queue(context, build_bulk_insert(Notification, rows))
 
 
 async def broadcast_alert(
@@ -72,8 +77,7 @@ async def broadcast_alert(
         recipient_query.subquery().columns[0],
         *(literal(value, columns[name].type) for name, value in values.items()),
     )
-    await context.session.execute(insert(Notification).from_select(["user_id", *values], rows))
-    _request_delivery(context)
+    await _insert_and_queue(context, insert(Notification).from_select(["user_id", *values], rows))
 
 
 async def notify_users(

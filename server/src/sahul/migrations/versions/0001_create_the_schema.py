@@ -14,6 +14,19 @@ def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS cube")
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
+        "notification_deliveries",
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.PrimaryKeyConstraint("notification_id", name=op.f("pk_notification_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_notification_deliveries_due_at"),
+        "notification_deliveries",
+        ["due_at"],
+        unique=False,
+    )
+    op.create_table(
         "otp_challenges",
         sa.Column("phone_digest", sa.Text(), nullable=False),
         sa.Column("code_digest", sa.Text(), nullable=True),
@@ -183,8 +196,6 @@ def upgrade() -> None:
         sa.Column("link", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("delivery_due_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("delivery_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
@@ -202,13 +213,6 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
         postgresql_using="brin",
-    )
-    op.create_index(
-        op.f("ix_notifications_delivery_due_at"),
-        "notifications",
-        ["delivery_due_at"],
-        unique=False,
-        postgresql_where=sa.text("delivery_due_at IS NOT NULL"),
     )
     op.create_index(
         "ix_notifications_unread",
