@@ -21,7 +21,7 @@ if (Platform.OS === "web") {
 const apiUrl = getDevApiUrl();
 // The browser tests and the screenshots hide the tools.
 const hasSignInTools = !globalThis.localStorage?.getItem("sahul.dev.hideTools");
-const services = createDevServices();
+const services = createDevServices(apiUrl);
 
 registerRootComponent(function DevApp() {
   return (

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { createFakeBilling } from "../../test/fakes/billing";
 import { createFakePushService } from "./fakePushService";
 
-export function createDevServices() {
+export function createDevServices(apiUrl) {
   // `require` defers evaluation: some native packages throw when a browser imports them.
   const platformServices =
     Platform.OS === "web"
@@ -13,5 +13,11 @@ export function createDevServices() {
   // Lets a browser test or a debugger console deliver a push.
   globalThis.sahulDev = { push };
 
-  return { ...platformServices, billing: createFakeBilling(), push };
+  const checkout = {
+    // The fake checkout's URL names localhost, which on a phone is the phone itself.
+    openCheckout: (url) =>
+      platformServices.checkout.openCheckout(`${apiUrl}${new URL(url).pathname}`),
+  };
+
+  return { ...platformServices, billing: createFakeBilling(), checkout, push };
 }

@@ -44,8 +44,6 @@ def parse_accept_language(header: str) -> Language:
 @cache
 def load_catalog(language: Language) -> dict[str, str]:
     directory = files("sahul") / "locales" / language
-    if not directory.is_dir():
-        return load_catalog(Language.ENGLISH)
     catalog: dict[str, str] = {}
     for path in directory.iterdir():
         catalog |= json.loads(path.read_text(encoding="utf-8"))
