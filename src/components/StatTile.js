@@ -7,12 +7,20 @@ import Card from "./Card";
 import Column from "./Column";
 import IconTile from "./IconTile";
 
-export default function StatTile({ icon, tone, value, label, onPress, style }) {
+export default function StatTile({
+  icon,
+  tone,
+  value,
+  valueVariant = "heading",
+  label,
+  onPress,
+  style,
+}) {
   return (
     <Card gap="xs" onPress={onPress} accessible style={[styles.tile, style]}>
       {icon ? <IconTile icon={icon} tone={tone} size={36} /> : null}
       <Column style={styles.text}>
-        <AppText variant="heading" align="center">
+        <AppText variant={valueVariant} align="center">
           {value}
         </AppText>
         <AppText variant="meta" align="center">

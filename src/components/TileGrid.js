@@ -5,7 +5,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { spacing } from "@/assets/theme";
 
 // Words in these languages are much wider than in English or Hindi.
-const WORD_WIDTH_RATIOS = { ta: 1.5, kn: 1.25, te: 1.2 };
+const WORD_WIDTH_RATIOS = { ta: 1.35, kn: 1.25, te: 1.2 };
 
 /**
  * Lays out equal tiles in `columns` columns, or in two when a tile would be narrower than

@@ -55,15 +55,6 @@ export default [
   { name: "room", ...room, states: STATES },
   { name: "room-queued", ...room, steps: sendWhileOffline },
   {
-    name: "queue",
-    ...room,
-    async steps(context) {
-      await sendWhileOffline(context);
-      const name = context.t("offline.offlineWaiting", { total: 1 });
-      await context.page.getByRole("button", { name }).click();
-    },
-  },
-  {
     name: "room-empty",
     login: getWorker,
     route: ({ data }) => `/threads/open?jobId=${data.newJob.id}`,
@@ -80,7 +71,7 @@ export default [
     ...room,
     async steps({ page, t }) {
       await pressButton(page, t("chat.menu.title"));
-      await page.getByRole("button", { name: t("chat.report.action") }).click();
+      await page.getByRole("button", { name: t("chat.report.action") }).dispatchEvent("click");
     },
   },
   { name: "photo-source", ...room, steps: ({ page, t }) => pressButton(page, t("chat.addPhoto")) },
@@ -90,7 +81,7 @@ export default [
     async steps({ page, t }) {
       await pressButton(page, t("chat.addPhoto"));
       const chooser = page.waitForEvent("filechooser");
-      await page.getByRole("button", { name: t("profile.idPhoto.gallery") }).click();
+      await page.getByRole("button", { name: t("profile.idPhoto.gallery") }).dispatchEvent("click");
       await (await chooser).setFiles(PHOTO_PATH);
     },
   },

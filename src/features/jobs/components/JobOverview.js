@@ -54,6 +54,7 @@ export default function JobOverview({ job }) {
       <TileGrid columns={isOwn ? 2 : 3}>
         {isOwn ? null : (
           <StatTile
+            valueVariant="cardTitle"
             icon="navigate"
             tone="blue"
             value={formatWorkerDistance(t, job.distanceKm)}
@@ -61,12 +62,19 @@ export default function JobOverview({ job }) {
           />
         )}
         <StatTile
+          valueVariant="cardTitle"
           icon="people"
           tone="green"
           value={`${job.slotsLeft} / ${job.slots}`}
           label={t("jobs.detail.slotsLeft")}
         />
-        <StatTile icon="calendar" tone="violet" value={dates} label={t("jobs.detail.dates")} />
+        <StatTile
+          valueVariant="cardTitle"
+          icon="calendar"
+          tone="violet"
+          value={dates}
+          label={t("jobs.detail.dates")}
+        />
       </TileGrid>
     </>
   );

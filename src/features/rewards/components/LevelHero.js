@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import AppText from "@/components/AppText";
 import Column from "@/components/Column";
@@ -8,6 +9,9 @@ import ProgressBar from "@/components/ProgressBar";
 import Row from "@/components/Row";
 
 import { findNextStep, formatRating, getDaysPercent } from "../lib/ladder";
+
+// Below this window width the level and the rating share a row only in smaller type.
+const NARROW_WINDOW_WIDTH = 360;
 
 function describeNextStep(t, step) {
   if (!step) return t("rewards.next.top");
@@ -19,27 +23,28 @@ function describeNextStep(t, step) {
 
 export default function LevelHero({ progress }) {
   const { t } = useTranslation();
+  const valueVariant = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? "title" : "display";
   const nextStep = findNextStep(progress.ladder);
   const nextStepText = describeNextStep(t, nextStep);
 
   return (
     <HeroCard>
-      <Row gap="md" align="flex-start" justify="space-between" wrap>
+      <Row align="flex-start" wrap>
         <Column>
           <AppText variant="metaStrong" color="white">
             {t("rewards.yourLevel")}
           </AppText>
-          <AppText variant="display" color="white">
+          <AppText variant={valueVariant} color="white">
             {t(`common.level.${progress.level}`)}
           </AppText>
         </Column>
-        <Column>
+        <Column style={styles.rating}>
           <AppText variant="metaStrong" color="white" align="right">
             {t("rewards.mRating")}
           </AppText>
           <Row gap="xs" justify="flex-end">
             <Icon name={progress.ratingCount ? "star" : "star-outline"} size={24} color="white" />
-            <AppText variant="display" color="white">
+            <AppText variant={valueVariant} color="white">
               {progress.ratingCount
                 ? formatRating(progress.mRating, nextStep?.minRating)
                 : t("common.new")}
@@ -58,3 +63,7 @@ export default function LevelHero({ progress }) {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  rating: { marginLeft: "auto" },
+});
