@@ -1,10 +1,8 @@
 import { getLocales } from "expo-localization";
 
-import stringFiles from "./stringFiles";
-
 export const FALLBACK_LANGUAGE = "en";
 
-const KNOWN_LANGUAGES = [
+export const LANGUAGES = [
   { code: "hi", nativeName: "हिन्दी", englishName: "Hindi" },
   { code: "en", nativeName: "English", englishName: "English" },
   { code: "mr", nativeName: "मराठी", englishName: "Marathi" },
@@ -15,12 +13,7 @@ const KNOWN_LANGUAGES = [
   { code: "gu", nativeName: "ગુજરાતી", englishName: "Gujarati" },
 ];
 
-/** The languages that have a directory of strings. */
-export const LANGUAGES = KNOWN_LANGUAGES.filter(({ code }) =>
-  stringFiles.keys().includes(`./${code}/common.json`),
-);
-
-/** Returns the first of the device's languages that has strings, else `FALLBACK_LANGUAGE`. */
+/** Returns the first of the device's languages that is in `LANGUAGES`, else `FALLBACK_LANGUAGE`. */
 export function getDeviceLanguage() {
   const locale = getLocales().find(({ languageCode }) =>
     LANGUAGES.some(({ code }) => code === languageCode),

@@ -38,7 +38,7 @@ test("quick answers open with no network", async () => {
 
   await pressButton(/I have not been paid/);
 
-  expect(screen.getByText(/we remind the employer every day/)).toBeOnTheScreen();
+  expect(screen.getByText(/we remind the builder every day/)).toBeOnTheScreen();
 });
 
 test("a builder gets a builder's questions", async () => {

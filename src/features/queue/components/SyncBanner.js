@@ -9,7 +9,6 @@ import useIsProlonged from "@/hooks/useIsProlonged";
 import useMe from "@/hooks/useMe";
 import { selectFailedCount, selectWaitingCount } from "@/redux/queueSlice";
 
-
 /** Says that the phone is offline or has unsent items, and opens the list of those items. */
 export default function SyncBanner() {
   const { t } = useTranslation();
