@@ -79,6 +79,8 @@ export default function PagedList({
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      // Android would detach a focused input whose row the keyboard pushes out of view.
+      removeClippedSubviews={false}
       windowSize={9}
       contentContainerStyle={[styles.content, contentStyle]}
       {...flatListProps}

@@ -1,11 +1,12 @@
 import { useContext } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, spacing } from "@/assets/theme";
 
 import AppHeader from "./AppHeader";
 import { ScreenBannerContext } from "./contexts";
+import KeyboardAvoider from "./KeyboardAvoider";
 import useBottomInset from "./useBottomInset";
 import usePullToRefresh from "./usePullToRefresh";
 
@@ -34,10 +35,8 @@ export default function Screen({
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh);
 
-  // An edge-to-edge Android window is not resized for the keyboard, so both platforms need padding.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardAvoider
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
@@ -59,7 +58,7 @@ export default function Screen({
       {header ? null : banner}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
       <View style={[{ height: bottomInset }, footer && styles.footerInset]} />
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }
 

@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useRef, useState } from "react";
+import { useContext, useEffect, useId, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,7 +9,8 @@ import { colors, radius, spacing } from "@/assets/theme";
 
 import AppText from "./AppText";
 import Column from "./Column";
-import { InsideSheetContext } from "./contexts";
+import { InsideSheetContext, SheetStackContext } from "./contexts";
+import getScreenReaderProps from "./getScreenReaderProps";
 import IconButton from "./IconButton";
 import Row from "./Row";
 
@@ -44,6 +45,10 @@ function PresentedSheet({ onClose, title, subtitle, left, footer, children }) {
   const navigation = useContext(NavigationContext);
   const modalRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const sheetId = useId();
+  const { topSheetId, registerSheet } = useContext(SheetStackContext);
+
+  useEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -83,7 +88,13 @@ function PresentedSheet({ onClose, title, subtitle, left, footer, children }) {
       accessibilityLabel={null}
     >
       <InsideSheetContext value>
-        <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={styles.dialog}
+          {...getScreenReaderProps(topSheetId !== sheetId)}
+        >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: footerHeight + spacing.xs }]}>
               <Row gap="md">

@@ -6,3 +6,6 @@ export const ScreenBannerContext = createContext(null);
 export const ConfirmContext = createContext(null);
 
 export const InsideSheetContext = createContext(false);
+
+/** `{ topSheetId, registerSheet }`; `registerSheet(id)` returns the function that unregisters. */
+export const SheetStackContext = createContext(null);

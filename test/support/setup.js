@@ -2,10 +2,7 @@ import "react-native-gesture-handler/jestSetup";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
-jest.mock("@gorhom/bottom-sheet", () => ({
-  __esModule: true,
-  ...require("@gorhom/bottom-sheet/mock"),
-}));
+jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
