@@ -1,11 +1,10 @@
 import client from "@/api/client";
 import { isSocketConnected, requestOverSocket } from "@/api/socket";
+import { UPLOAD_OPTIONS } from "@/api/uploadOptions";
 
 /** @typedef {import("@/api/schema").components["schemas"]} Schemas */
 
 const MESSAGE_PAGE_SIZE = 30;
-// 300 KB take about this long on a 2G uplink.
-const UPLOAD_TIMEOUT_MS = 90_000;
 
 const chatApi = {
   /** @returns {Promise<Schemas["Page_ThreadResponse_"]>} */
@@ -34,9 +33,8 @@ const chatApi = {
 
   uploadPhoto: (threadId, photoId, formData) =>
     client.post(`/threads/${threadId}/photos`, formData, {
+      ...UPLOAD_OPTIONS,
       params: { photoId },
-      headers: { "Content-Type": "multipart/form-data" },
-      timeout: UPLOAD_TIMEOUT_MS,
     }),
 
   markRead: (threadId, sequence) => client.post(`/threads/${threadId}/read`, { sequence }),

@@ -1,4 +1,5 @@
 import client from "@/api/client";
+import { UPLOAD_OPTIONS } from "@/api/uploadOptions";
 
 /** @typedef {import("@/api/schema").components["schemas"]["UserResponse"]} User */
 
@@ -12,10 +13,8 @@ const profileApi = {
 
   saveSeekerProfile: async (profile) => (await client.put("/me/seeker-profile", profile)).data,
 
-  async saveIdPhoto(formData) {
-    const headers = { "Content-Type": "multipart/form-data" };
-    return (await client.put("/me/id-photo", formData, { headers })).data;
-  },
+  saveIdPhoto: async (formData) =>
+    (await client.put("/me/id-photo", formData, UPLOAD_OPTIONS)).data,
 };
 
 export default profileApi;
