@@ -17,6 +17,8 @@ const CACHE_VERSION = 1;
 const MAX_STORED_PAGES = 3;
 const ENVELOPE_BYTES = 1_000;
 
+let entriesByHash = new Map();
+
 function toStoredQuery({ promise, ...query }) {
   const { data } = query.state;
   return {
@@ -38,19 +40,31 @@ function toStoredQuery({ promise, ...query }) {
   };
 }
 
+// Every change saves the whole cache, on the thread that handles taps, so the JSON is reused.
+function serializeQuery(query) {
+  const { data, dataUpdatedAt } = query.state;
+  const previous = entriesByHash.get(query.queryHash);
+  if (previous?.data === data && previous.dataUpdatedAt === dataUpdatedAt) return previous;
+  const json = JSON.stringify(toStoredQuery(query));
+  return { data, dataUpdatedAt, json, byteLength: getByteLength(json) + ",".length };
+}
+
 /** Serializes the most recently updated queries that fit in `MAX_STORED_BYTES`. */
-export function serializeCache({ clientState, ...envelope }) {
+export function serializeCache({ buster, timestamp, clientState }) {
+  entriesByHash = new Map(
+    clientState.queries.map((query) => [query.queryHash, serializeQuery(query)]),
+  );
   let remainingBytes = MAX_STORED_BYTES - ENVELOPE_BYTES;
-  const queries = clientState.queries
-    .map(toStoredQuery)
-    .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
-    .filter((query) => {
-      const byteLength = getByteLength(JSON.stringify(query)) + ",".length;
+  const queries = [...entriesByHash.values()]
+    .sort((left, right) => right.dataUpdatedAt - left.dataUpdatedAt)
+    .filter(({ byteLength }) => {
       if (byteLength > remainingBytes) return false;
       remainingBytes -= byteLength;
       return true;
-    });
-  return JSON.stringify({ ...envelope, clientState: { mutations: [], queries } });
+    })
+    .map(({ json }) => json);
+  const clientStateJson = `{"mutations":[],"queries":[${queries.join(",")}]}`;
+  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${clientStateJson}}`;
 }
 
 /**

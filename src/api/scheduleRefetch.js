@@ -3,12 +3,15 @@ import { partialMatchKey } from "@tanstack/react-query";
 import queryClient from "./queryClient";
 
 const COALESCE_MS = 250;
+const DEBOUNCE_MS = 3_000;
 
 let pendingKeys = [];
 let timer;
+let debouncedTopics = new Set();
+let debounceTimer;
 
 async function refetchPendingKeys() {
-  const queryKeys = pendingKeys;
+  const queryKeys = pendingKeys.filter(([topic]) => !debouncedTopics.has(topic));
   pendingKeys = [];
   const predicate = ({ queryKey }) => queryKeys.some((key) => partialMatchKey(queryKey, key));
   // A request in flight may predate the change. It is awaited rather than cancelled, because on a
@@ -24,7 +27,26 @@ export default function scheduleRefetch(...queryKeys) {
   pendingKeys.push(...queryKeys);
 }
 
+/**
+ * Marks `topics` as stale and refetches them once the calls have paused for `DEBOUNCE_MS`. Until
+ * then `scheduleRefetch` skips them, since the socket reports each of the user's own writes too.
+ */
+export function debounceRefetch(topics) {
+  debouncedTopics = new Set([...debouncedTopics, ...topics]);
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => topics.includes(queryKey[0]),
+    refetchType: "none",
+  });
+  clearTimeout(debounceTimer);
+  debounceTimer = setTimeout(() => {
+    scheduleRefetch(...[...debouncedTopics].map((topic) => [topic]));
+    debouncedTopics.clear();
+  }, DEBOUNCE_MS);
+}
+
 export function cancelScheduledRefetch() {
   clearTimeout(timer);
+  clearTimeout(debounceTimer);
+  debouncedTopics.clear();
   pendingKeys = [];
 }

@@ -1,16 +1,22 @@
 import queryClient, { invalidateTopics } from "@/api/queryClient";
+import { debounceRefetch } from "@/api/scheduleRefetch";
 
 import { getMonth } from "./dates";
 
-const AFFECTED_TOPICS = ["attendance", "bookings", "dashboard", "payments", "sites"];
+const AFFECTED_TOPICS = ["attendance", "bookings", "dashboard", "payments", "ratings", "sites"];
 
 export const SCHEDULE_KEY = ["bookings", "schedule"];
 export const getRosterKey = (date) => ["attendance", "roster", date];
 export const getCalendarKey = (bookingId, month) => ["attendance", "calendar", bookingId, month];
 
 /** Writes the server's results for `date` to the cache, so that no row waits for the refetch. */
-export function cacheMarkResults(date, results) {
+export async function cacheMarkResults(date, results) {
   const marks = new Map(results.map((result) => [result.bookingId, result.mark]));
+  // A response in flight may predate the marks, and would overwrite them.
+  await queryClient.cancelQueries({
+    queryKey: ["attendance"],
+    predicate: ({ state }) => state.data !== undefined,
+  });
 
   queryClient.setQueryData(
     getRosterKey(date),
@@ -31,7 +37,8 @@ export function cacheMarkResults(date, results) {
         },
     );
   }
-  invalidateTopics(AFFECTED_TOPICS);
+  // A crew is marked row by row, and a refetch for each row would download the roster each time.
+  debounceRefetch(AFFECTED_TOPICS);
 }
 
 export function cacheCheckIn(dayRecord) {
