@@ -3,6 +3,7 @@ import axios from "axios";
 import i18n from "@/i18n";
 import { selectToken, signedOut } from "@/redux/sessionSlice";
 import store from "@/redux/store";
+import { synchronizeClock } from "@/utils/serverClock";
 
 import ApiError from "./ApiError";
 import { checkReachability } from "./connectivity";
@@ -37,6 +38,11 @@ client.interceptors.request.use(
   // Read the token at the call, not a tick later, when the user may have changed.
   { synchronous: true },
 );
+
+client.interceptors.response.use((response) => {
+  synchronizeClock(response.headers.date);
+  return response;
+});
 
 client.interceptors.response.use(undefined, (error) => {
   if (axios.isCancel(error)) throw error;

@@ -9,6 +9,8 @@ import "dayjs/locale/te";
 import utc from "dayjs/plugin/utc";
 import i18next from "i18next";
 
+import { getServerTime } from "./serverClock";
+
 dayjs.extend(utc);
 
 // Asia/Kolkata has no daylight saving, so a fixed offset is exact. The dayjs timezone plugin
@@ -42,8 +44,9 @@ export function toIsoDate(value) {
   return parseInKolkata(value).format(ISO_DATE_FORMAT);
 }
 
+/** Follows the server's clock, since the date on a phone can be wrong. */
 export function getToday() {
-  return toIsoDate(Date.now());
+  return toIsoDate(getServerTime());
 }
 
 export function addDays(value, dayCount) {
@@ -62,7 +65,7 @@ export function formatDatePattern(value, pattern) {
 
 /** "12 Jan", with the year when it is not the current one. */
 export function formatDate(value) {
-  const isCurrentYear = parseInKolkata(value).isSame(parseInKolkata(Date.now()), "year");
+  const isCurrentYear = parseInKolkata(value).isSame(parseInKolkata(getServerTime()), "year");
   return isCurrentYear ? formatDatePattern(value, "D MMM") : formatFullDate(value);
 }
 

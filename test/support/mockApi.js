@@ -28,6 +28,7 @@ export function mockApi(routes = {}) {
   const api = {
     routes: { "GET /health": {}, ...routes },
     requests: [],
+    responseHeaders: {},
     /** Set to false to fail every request with a network error. */
     isReachable: true,
     getRequests: (route) => api.requests.filter((request) => request.route === route),
@@ -46,7 +47,7 @@ export function mockApi(routes = {}) {
         : reply(404, { code: "not_found", message: `No mock for ${route}` });
     const result = typeof handler === "function" ? await handler(request) : handler;
     const { status, data } = result instanceof Reply ? result : reply(200, result);
-    const response = { status, data, headers: {}, config };
+    const response = { status, data, headers: api.responseHeaders, config };
     if (status < 400) return response;
     throw new AxiosError(`HTTP ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
   };

@@ -4,6 +4,7 @@ import { discardQueueItem, useQueueItems } from "@/features/queue";
 import DeviceError from "@/services/DeviceError";
 import { useServices } from "@/services/ServicesContext";
 import { toIsoDate } from "@/utils/dates";
+import { getServerTime } from "@/utils/serverClock";
 
 import { submitCheckIn } from "../lib/checkIn";
 import { CHECK_IN_ITEM_TYPE } from "../lib/queueHandlers";
@@ -15,7 +16,8 @@ export default function useCheckIn({ booking, today, limits }) {
   const { location } = useServices();
   const queueItem = useQueueItems(CHECK_IN_ITEM_TYPE).find(
     ({ payload }) =>
-      payload.bookingId === booking.id && toIsoDate(payload.fix.capturedAt) === today,
+      payload.bookingId === booking.id &&
+      toIsoDate(getServerTime(payload.fix.capturedAt)) === today,
   );
 
   const mutation = useMutation({

@@ -2,6 +2,7 @@ import { showToast } from "@/components/toast";
 import { QueueRefusal } from "@/features/queue";
 import i18n from "@/i18n";
 import { formatDate } from "@/utils/dates";
+import { getServerTime } from "@/utils/serverClock";
 
 import attendanceApi from "../api/attendanceApi";
 import { cacheCheckIn, cacheMarkResults } from "./cache";
@@ -17,7 +18,7 @@ const marksHandler = {
     const { results } = await attendanceApi.putMarks(
       workers.map(({ bookingId }) => ({ bookingId, date, mark, markedAt })),
     );
-    cacheMarkResults(date, results);
+    await cacheMarkResults(date, results);
 
     if (results.some(({ status }) => status === "superseded")) {
       showToast(i18n.t("attendance.newerMarkKept"), { type: "info" });
@@ -52,7 +53,9 @@ const checkInHandler = {
 
   describe: ({ payload }, t) => ({
     icon: "location",
-    title: t("attendance.checkIn.queueTitle", { date: formatDate(payload.fix.capturedAt) }),
+    title: t("attendance.checkIn.queueTitle", {
+      date: formatDate(getServerTime(payload.fix.capturedAt)),
+    }),
   }),
 };
 

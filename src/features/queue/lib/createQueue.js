@@ -1,6 +1,7 @@
 import uuid from "react-native-uuid";
 
 import ApiError from "@/api/ApiError";
+import { getServerTime } from "@/utils/serverClock";
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -107,7 +108,7 @@ export default function createQueue({ storage, send, isOnline, onChange }) {
 
     /** Resolves to the item once it is stored; rejects if it could not be. */
     async enqueue(type, payload) {
-      const createdAt = new Date().toISOString();
+      const createdAt = new Date(getServerTime()).toISOString();
       const item = await runExclusive(async () => {
         const sequence = (items.at(-1)?.sequence ?? 0) + 1;
         const id = uuid.v4();
