@@ -24,5 +24,5 @@ const styles = StyleSheet.create({
   // The row is as tall as a touch target; the negative margins give that height back to the layout.
   header: { minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: -spacing.md },
   title: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: "50%" },
+  action: { maxWidth: "50%", justifyContent: "flex-end" },
 });

@@ -65,6 +65,15 @@ test("applicants of other skills come under one heading", async () => {
   ]);
 });
 
+test("a hired worker's card omits the rate that they asked", async () => {
+  const booking = { status: "accepted", bookingId: "booking-1", bookingStatus: "upcoming" };
+  await renderApplicants({ [LIST_ROUTE]: buildPage(buildApplicant(booking)) });
+
+  await screen.findByText("Suresh Yadav");
+
+  expect(screen.queryByText("Asks")).toBeNull();
+});
+
 test("an accepted applicant is announced and leaves the list", async () => {
   const { api } = await renderApplicants({ [ACCEPT_ROUTE]: { id: "booking-1" } });
   await screen.findByText("Suresh Yadav");

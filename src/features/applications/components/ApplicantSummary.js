@@ -34,13 +34,17 @@ function ApplicantBadges({ applicant }) {
 export default function ApplicantSummary({ applicant }) {
   const { t } = useTranslation();
   const { experienceYears, completedDays, distanceKm } = applicant;
+  // A hired worker is paid the job's rate, whatever they asked.
+  const askingRate = applicant.bookingId ? null : (
+    <Amount paise={applicant.dailyRate} label={t("applications.asks")} />
+  );
   return (
     <>
       <PersonRow
         name={applicant.name}
         verified={applicant.verification === "verified"}
         chevron={false}
-        right={<Amount paise={applicant.dailyRate} label={t("applications.asks")} />}
+        right={askingRate}
         onPress={() => router.push(`/workers/${applicant.workerId}`)}
       >
         <RatingLabel rating={applicant.mRating} count={applicant.ratingCount} />
