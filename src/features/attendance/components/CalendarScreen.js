@@ -1,7 +1,9 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "@/assets/theme";
 import AppText from "@/components/AppText";
 import Button from "@/components/Button";
 import Card from "@/components/Card";
@@ -83,7 +85,7 @@ export default function CalendarScreen({ booking, initialDate }) {
       footer={needsDispute ? disputeButton : null}
       onRefresh={query.refetch}
     >
-      <Card>
+      <Card style={styles.calendar}>
         <MonthSwitch month={month} booking={booking} onSelectDate={setRequestedDate} />
         <QueryView query={query} skeleton={skeleton} compact>
           {() => (
@@ -107,3 +109,13 @@ export default function CalendarScreen({ booking, initialDate }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Spans the screen, which gives each day the widest possible touch target.
+  calendar: {
+    marginHorizontal: -spacing.gutter,
+    marginTop: -spacing.gutter,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
+});

@@ -10,6 +10,8 @@ import Touchable from "@/components/Touchable";
 import { useServices } from "@/services/ServicesContext";
 import { addDays, countDays, formatDatePattern, formatLongDate } from "@/utils/dates";
 
+import { formatWeekdayLabel } from "../lib/dates";
+
 const TILE_PITCH = sizes.touchTarget + spacing.sm;
 const MAX_DAY_COUNT = 7;
 
@@ -49,7 +51,7 @@ export default function DateStrip({ value, today, onChange }) {
             style={[styles.tile, date === value && styles.selected]}
           >
             <AppText variant="caption" color={date === value ? "white" : "muted"} numberOfLines={1}>
-              {formatDatePattern(date, "ddd")}
+              {formatWeekdayLabel(date)}
             </AppText>
             <AppText variant="cardTitle" color={date === value ? "white" : "text"}>
               {formatDatePattern(date, "D")}

@@ -40,8 +40,8 @@ export default function DayDetails({ booking, day, canMark }) {
 
   return (
     <Card>
-      <Row>
-        <Column fill>
+      <Row wrap justify="space-between">
+        <Column>
           <AppText variant="cardTitle" role="heading" aria-level={2}>
             {formatLongDate(day.date)}
           </AppText>

@@ -3,13 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radius, sizes, spacing, tones } from "@/assets/theme";
 import AppText from "@/components/AppText";
-import Column from "@/components/Column";
 import Icon from "@/components/Icon";
-import Row from "@/components/Row";
 import Touchable from "@/components/Touchable";
 import { formatDatePattern, formatLongDate } from "@/utils/dates";
 
-import { getMonth, listWeeks } from "../lib/dates";
+import { formatWeekdayLabel, getMonth, listWeeks } from "../lib/dates";
 import { MARK_STYLES } from "../lib/marks";
 
 function WorkDayCell({ day, isSelected, onSelect }) {
@@ -23,17 +21,14 @@ function WorkDayCell({ day, isSelected, onSelect }) {
       aria-checked={isSelected}
       aria-label={`${formatLongDate(day.date)}: ${t(`attendance.mark.${mark}`)}`}
       onPress={() => onSelect(day.date)}
-      style={[
-        styles.cell,
-        styles.workDay,
-        { backgroundColor: fill },
-        isSelected && styles.selected,
-      ]}
+      style={[styles.cell, styles.workDay]}
     >
-      <AppText variant="metaStrong" color={text}>
-        {formatDatePattern(day.date, "D")}
-      </AppText>
-      <Icon name={MARK_STYLES[mark].icon} size={17} color={text} />
+      <View style={[styles.tile, { backgroundColor: fill }, isSelected && styles.selected]}>
+        <AppText variant="metaStrong" color={text}>
+          {formatDatePattern(day.date, "D")}
+        </AppText>
+        <Icon name={MARK_STYLES[mark].icon} size={17} color={text} />
+      </View>
     </Touchable>
   );
 }
@@ -52,15 +47,19 @@ export default function MonthGrid({ month, booking, days, selectedDate, onSelect
     if (getMonth(date) !== month) return <View key={date} style={styles.cell} />;
     const isBooked = booking.startDate <= date && date <= booking.endDate;
     return (
-      <View key={date} style={[styles.cell, isBooked && styles.booked]}>
-        <AppText variant={isBooked ? "metaStrong" : "meta"}>{formatDatePattern(date, "D")}</AppText>
+      <View key={date} style={styles.cell}>
+        <View style={[styles.tile, isBooked && styles.booked]}>
+          <AppText variant={isBooked ? "metaStrong" : "meta"}>
+            {formatDatePattern(date, "D")}
+          </AppText>
+        </View>
       </View>
     );
   }
 
   return (
-    <Column gap="xs">
-      <Row gap="xs" aria-hidden>
+    <View style={styles.grid}>
+      <View aria-hidden style={styles.week}>
         {weeks[0].map((date) => (
           <AppText
             key={date}
@@ -69,31 +68,36 @@ export default function MonthGrid({ month, booking, days, selectedDate, onSelect
             numberOfLines={1}
             style={styles.weekday}
           >
-            {formatDatePattern(date, "ddd")}
+            {formatWeekdayLabel(date)}
           </AppText>
         ))}
-      </Row>
+      </View>
       {weeks.map((week) => (
-        <Row key={week[0]} gap="xs" align="stretch">
+        <View key={week[0]} style={styles.week}>
           {week.map(renderCell)}
-        </Row>
+        </View>
       ))}
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  weekday: { flex: 1 },
-  cell: {
-    flex: 1,
+  // Seven touch targets need the card's padding too.
+  grid: { marginHorizontal: spacing.xs - spacing.card },
+  week: { flexDirection: "row" },
+  weekday: { flex: 1, marginBottom: spacing.xs },
+  // The gap between tiles is inside the cell, so that it is part of the touch target.
+  cell: { flex: 1, padding: spacing.xxs },
+  tile: {
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
     borderWidth: 2,
     borderColor: colors.transparent,
     borderRadius: radius.field,
   },
-  workDay: { minHeight: sizes.touchTarget, paddingVertical: spacing.xxs },
+  workDay: { minHeight: sizes.touchTarget },
   selected: { borderColor: colors.text },
   booked: { borderColor: colors.divider },
 });

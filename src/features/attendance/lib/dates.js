@@ -1,8 +1,15 @@
 import dayjs from "dayjs";
+import i18next from "i18next";
 
-import { addDays } from "@/utils/dates";
+import { addDays, formatDatePattern } from "@/utils/dates";
 
 const DAYS_PER_WEEK = 7;
+// The "ddd" weekday names of these dayjs locales are whole words, wider than a day's tile.
+const LONG_WEEKDAY_LANGUAGES = ["bn", "ta"];
+
+export function formatWeekdayLabel(date) {
+  return formatDatePattern(date, LONG_WEEKDAY_LANGUAGES.includes(i18next.language) ? "dd" : "ddd");
+}
 
 /** Returns the "YYYY-MM" of a "YYYY-MM-DD". */
 export function getMonth(date) {
