@@ -36,7 +36,7 @@ export default function LedgerScreen() {
     <ButtonRow>
       <Button
         label={t("payments.ledger.dispute")}
-        variant="secondary"
+        variant="dangerOutline"
         flex={1}
         onPress={() => openPaymentHelp(id)}
       />

@@ -11,15 +11,14 @@ export default function HistoryCard({ entry }) {
   const days = t("common.dayCount", { count: entry.days });
 
   return (
-    <Card accessible>
+    <Card gap="sm" accessible>
       <ListRow
         skill={entry.role}
         title={entry.seekerName}
         subtitle={`${t(`common.skill.${entry.role}`)} · ${entry.locality}`}
         right={entry.stars ? <RatingLabel rating={entry.stars} /> : null}
-      >
-        <MetaItem icon="calendar" label={`${formatFullDate(entry.startDate)} · ${days}`} />
-      </ListRow>
+      />
+      <MetaItem icon="calendar" label={`${formatFullDate(entry.startDate)} · ${days}`} />
     </Card>
   );
 }

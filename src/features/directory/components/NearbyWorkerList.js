@@ -36,7 +36,7 @@ export default function NearbyWorkerList({ filters, onFiltersChange }) {
         {index === firstOtherSkillIndex ? (
           <SectionHeader title={t("applications.otherSkills")} />
         ) : null}
-        <Card onPress={() => router.push(`/workers/${worker.id}`)}>
+        <Card gap="sm" onPress={() => router.push(`/workers/${worker.id}`)}>
           <WorkerRow worker={worker} detail={<MetaItem icon="location" label={distance} />} />
           <WorkerBadges worker={worker} />
         </Card>

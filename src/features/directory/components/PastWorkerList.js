@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import AppText from "@/components/AppText";
 import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
+import MetaItem from "@/components/MetaItem";
 import PagedList from "@/components/PagedList";
 import { formatDate } from "@/utils/dates";
 
@@ -20,13 +20,14 @@ export default function PastWorkerList() {
     <PagedList
       query={query}
       renderItem={({ item: worker }) => (
-        <Card>
+        <Card gap="sm">
           <WorkerRow
             worker={worker}
             detail={
-              <AppText variant="meta">
-                {t("directory.lastWorked", { date: formatDate(worker.lastWorkedDate) })}
-              </AppText>
+              <MetaItem
+                icon="calendar"
+                label={t("directory.lastWorked", { date: formatDate(worker.lastWorkedDate) })}
+              />
             }
             onPress={() => router.push(`/workers/${worker.id}`)}
           />

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import Amount from "@/components/Amount";
+import Column from "@/components/Column";
 import PersonRow from "@/components/PersonRow";
 import RatingLabel from "@/components/RatingLabel";
 import Row from "@/components/Row";
@@ -10,18 +11,19 @@ export default function WorkerRow({ worker, detail, onPress }) {
   const experience = t("common.yearCount", { count: worker.experienceYears });
 
   return (
-    <PersonRow
-      name={worker.name}
-      verified={worker.verification === "verified"}
-      subtitle={`${t(`common.skill.${worker.skill}`)} · ${experience}`}
-      right={<Amount paise={worker.dailyRate} label={t("applications.asks")} />}
-      chevron={false}
-      onPress={onPress}
-    >
-      <Row wrap>
+    <Column gap="sm">
+      <PersonRow
+        name={worker.name}
+        verified={worker.verification === "verified"}
+        subtitle={`${t(`common.skill.${worker.skill}`)} · ${experience}`}
+        right={<Amount paise={worker.dailyRate} label={t("applications.asks")} />}
+        chevron={false}
+        onPress={onPress}
+      />
+      <Row wrap gap="md">
         <RatingLabel rating={worker.mRating} />
         {detail}
       </Row>
-    </PersonRow>
+    </Column>
   );
 }

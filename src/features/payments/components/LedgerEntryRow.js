@@ -47,7 +47,7 @@ function PaymentRow({ entry }) {
   const { t } = useTranslation();
   const isPaid = entry.status === "paid";
   return (
-    <Card gap="xs" onPress={() => openPayment(entry)}>
+    <Card gap="sm" onPress={() => openPayment(entry)}>
       <ListRow
         icon={METHOD_ICONS[entry.method]}
         tone="blue"

@@ -137,5 +137,5 @@ export default function PaySheet({ bookingId, workerName, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  links: { marginTop: -spacing.sm, marginBottom: -spacing.md },
+  links: { rowGap: 0, marginTop: -spacing.sm, marginBottom: -spacing.md },
 });

@@ -53,8 +53,7 @@ export default function PaymentDetails({ payment }) {
           onPress={() => openLedger(payment.bookingId)}
         />
         <ListRow
-          icon="help-buoy"
-          tone="violet"
+          icon="headset"
           title={t("common.getHelp")}
           onPress={() => openPaymentHelp(payment.bookingId, payment.id)}
         />

@@ -3,9 +3,9 @@ import QRCode from "react-native-qrcode-svg";
 
 import { spacing } from "@/assets/theme";
 import Amount from "@/components/Amount";
-import Button from "@/components/Button";
 import Card from "@/components/Card";
 import Column from "@/components/Column";
+import IconButton from "@/components/IconButton";
 import ListRow from "@/components/ListRow";
 import Notice from "@/components/Notice";
 import { showToast } from "@/components/toast";
@@ -41,11 +41,11 @@ export default function UpiDetails({ wages: { upiId, workerName }, amount }) {
             <ListRow
               title={upiId}
               right={
-                <Button
+                <IconButton
                   label={t("payments.upi.copy")}
                   icon="copy"
-                  variant="tonal"
-                  size="small"
+                  variant="raised"
+                  color="primaryText"
                   onPress={copyUpiId}
                 />
               }

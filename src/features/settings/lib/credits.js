@@ -44,9 +44,11 @@ export const CREDITS = [
     subject: "artwork",
     icon: "color-palette",
     tone: "violet",
-    attribution: "Ionicons (MIT License). Noto Sans on receipts (SIL Open Font License 1.1).",
+    attribution:
+      "Ionicons (MIT License). The Noto Sans fonts on receipts, © Google Inc. and Google LLC (SIL Open Font License 1.1).",
     links: [
       { label: "Ionicons", url: "https://ionic.io/ionicons" },
+      { label: "Noto", url: "https://fonts.google.com/noto" },
       { label: "OFL 1.1", url: "https://openfontlicense.org/" },
     ],
   },

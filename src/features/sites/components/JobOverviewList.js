@@ -17,10 +17,11 @@ function JobRow({ job, showSite }) {
     <ListRow
       skill={job.role}
       title={t(`common.skillTitle.${job.role}`)}
-      subtitle={showSite ? `${job.siteName} · ${dates}` : dates}
+      subtitle={showSite ? job.siteName : null}
       onPress={() => router.push(hasApplicants ? `/jobs/${job.id}/applicants` : `/jobs/${job.id}`)}
     >
       <Row wrap>
+        <MetaItem icon="calendar" label={dates} />
         <MetaItem
           icon="people"
           label={t("sites.hired", { hired: job.bookedCount, total: job.slots })}

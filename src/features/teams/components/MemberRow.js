@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { spacing } from "@/assets/theme";
 import Badge from "@/components/Badge";
 import PersonRow from "@/components/PersonRow";
-import Row from "@/components/Row";
 import { formatDateRange } from "@/utils/dates";
 
 export default function MemberRow({ member, onPress }) {
@@ -15,10 +16,12 @@ export default function MemberRow({ member, onPress }) {
       onPress={onPress}
     >
       {member.isTeamLead ? (
-        <Row>
-          <Badge tone="violet" icon="flag" label={t("teams.lead")} />
-        </Row>
+        <Badge tone="violet" icon="flag" label={t("teams.lead")} style={styles.badge} />
       ) : null}
     </PersonRow>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { marginTop: spacing.xs },
+});
