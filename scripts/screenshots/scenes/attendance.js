@@ -1,7 +1,9 @@
 import { SITE_POSITION } from "../../../test/e2e/support/backend";
+import { goOffline } from "../../../test/e2e/support/browser";
 
 export const isSeeded = false;
 
+const STATES = ["loading", "error", "offline"];
 const NAMES = [
   "Suresh Yadav",
   "Imran Ansari",
@@ -69,7 +71,7 @@ export default [
     name: "roster",
     login: ({ data }) => data.seeker,
     route: "/seeker/attendance",
-    states: ["loading", "error", "offline"],
+    states: STATES,
     options: { height: 1100 },
   },
   {
@@ -85,10 +87,22 @@ export default [
     route: "/seeker/attendance",
   },
   {
+    name: "queue",
+    login: ({ data }) => data.seeker,
+    route: "/seeker/attendance",
+    async steps({ page, t }) {
+      await goOffline(page);
+      const absentButtons = page.getByRole("radio", { name: t("attendance.mark.absent") });
+      await absentButtons.nth(0).click();
+      await absentButtons.nth(1).click();
+      await page.getByRole("button", { name: t("offline.offlineWaiting", { total: 2 }) }).click();
+    },
+  },
+  {
     name: "calendar-worker",
     login: ({ data }) => data.workers[0],
     route: ({ data }) => `/bookings/${data.bookings[0].id}/attendance`,
-    states: ["loading"],
+    states: STATES,
   },
   {
     name: "calendar-seeker",

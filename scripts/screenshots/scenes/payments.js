@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { createWorkedBookings } from "../../../test/e2e/support/wages";
+import stallRequests from "../stallRequests";
 
 export const isSeeded = false;
 
@@ -9,7 +10,7 @@ const OTHER_NAMES = ["Imran Ansari", "Venkata Satyanarayana Lakshmi Narasimham",
 const WEEK = Array(6).fill("present");
 
 export async function setUp({ backend }) {
-  const seeker = await backend.createSeeker();
+  const seeker = await backend.createSeeker({ name: "Anil Patil" });
   const site = await backend.createSite(seeker, { name: "Kothrud Heights" });
   const shortJob = await backend.createJob(seeker);
   const job = await backend.createJob(seeker, {
@@ -61,6 +62,8 @@ async function openPaySheet({ page }) {
   });
 }
 
+// Steps in a sheet dispatch their click: Playwright's own first scrolls a moving sheet's clipped
+// container, which leaves the sheet's over-drag padding in the picture.
 export default [
   { name: "due", login: getSeeker, route: "/seeker/payments", states: STATES },
   { name: "empty", login: ({ data }) => data.emptySeeker, route: "/seeker/payments" },
@@ -71,7 +74,9 @@ export default [
     route: "/seeker/payments",
     async steps({ page, t }) {
       await openPaySheet({ page });
-      await page.getByText(t("payments.sheet.changeAmount")).click();
+      await page
+        .getByText(t("payments.sheet.changeAmount"), { exact: true })
+        .dispatchEvent("click");
       await page.getByLabel(t("payments.sheet.amount")).fill("4000");
     },
   },
@@ -81,8 +86,33 @@ export default [
     route: "/seeker/payments",
     async steps({ page, t }) {
       await openPaySheet({ page });
-      await page.getByRole("radio", { name: t("payments.sheet.method.upi") }).click();
-      await page.getByRole("button", { name: t("common.continue") }).click();
+      await page
+        .getByRole("radio", { name: t("payments.sheet.method.upi") })
+        .dispatchEvent("click");
+      await page.getByRole("button", { name: t("common.continue") }).dispatchEvent("click");
+    },
+  },
+  {
+    name: "pay-amount-error",
+    login: getSeeker,
+    route: "/seeker/payments",
+    async steps({ page, t }) {
+      await openPaySheet({ page });
+      await page
+        .getByText(t("payments.sheet.changeAmount"), { exact: true })
+        .dispatchEvent("click");
+      await page.getByLabel(t("payments.sheet.amount")).fill("90000");
+      await page.getByRole("button", { name: "₹90,000" }).dispatchEvent("click");
+    },
+  },
+  {
+    name: "pay-submitting",
+    login: getSeeker,
+    route: "/seeker/payments",
+    async steps({ page }) {
+      await openPaySheet({ page });
+      await stallRequests(page);
+      await page.getByRole("dialog").getByRole("button", { name: "₹3,600" }).dispatchEvent("click");
     },
   },
   { name: "pending", login: getSeeker, route: "/seeker/payments?tab=pending" },
@@ -92,10 +122,26 @@ export default [
     login: getSeeker,
     route: ({ data }) => `/payments/${data[name].id}`,
   })),
-  { name: "confirm", login: getWorker, route: ({ data }) => `/payments/${data.record.id}` },
-  { name: "earnings", login: getWorker, route: "/earnings" },
-  { name: "ledger", login: getSeeker, route: ({ data }) => `/bookings/${data.booking.id}/ledger` },
-  { name: "receipt", login: getWorker, route: ({ data }) => `/receipts/${data.paid.id}` },
+  {
+    name: "confirm",
+    login: getWorker,
+    route: ({ data }) => `/payments/${data.record.id}`,
+    states: STATES,
+  },
+  { name: "earnings", login: getWorker, route: "/earnings", states: STATES },
+  { name: "earnings-empty", login: ({ backend }) => backend.createWorker(), route: "/earnings" },
+  {
+    name: "ledger",
+    login: getSeeker,
+    route: ({ data }) => `/bookings/${data.booking.id}/ledger`,
+    states: STATES,
+  },
+  {
+    name: "receipt",
+    login: getWorker,
+    route: ({ data }) => `/receipts/${data.paid.id}`,
+    states: STATES,
+  },
   {
     name: "public-receipt",
     login: getWorker,
@@ -105,7 +151,12 @@ export default [
       await page.goto(receipt.verificationUrl);
     },
   },
-  { name: "run-sites", login: getSeeker, route: "/payments/run" },
-  { name: "run", login: getSeeker, route: ({ data }) => `/payments/run?siteId=${data.site.id}` },
-  { name: "reports", login: getSeeker, route: "/reports" },
+  { name: "run-sites", login: getSeeker, route: "/payments/run", states: STATES },
+  {
+    name: "run",
+    login: getSeeker,
+    route: ({ data }) => `/payments/run?siteId=${data.site.id}`,
+    states: STATES,
+  },
+  { name: "reports", login: getSeeker, route: "/reports", states: STATES },
 ];

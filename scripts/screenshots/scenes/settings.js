@@ -12,6 +12,6 @@ export default [
     name: "delete-account",
     login: "seeker",
     route: "/settings/delete-account",
-    states: ["error"],
+    states: ["loading", "error", "offline"],
   },
 ];

@@ -1,5 +1,6 @@
 export const isSeeded = false;
 
+const STATES = ["loading", "error", "offline"];
 const CREW = [
   { name: "Suresh Yadav", skill: "karigar", dailyRate: 95_000, experienceYears: 9 },
   { name: "Imran Ansari", skill: "karigar", dailyRate: 85_000, pinCode: "411014" },
@@ -37,6 +38,11 @@ export async function setUp({ backend }) {
   const past = await hireCrew(backend, seeker, workers.slice(0, 3), { siteId: site.id });
   await seeker.post(progressRoute, { pct: 40, note: "Columns cast up to the fourth floor." });
   await backend.setClock(`${backend.getDate(9)}T10:00+05:30`);
+  await seeker.post("/payments", {
+    bookingId: past.bookings[0].id,
+    method: "cash",
+    amount: 50_000,
+  });
   for (const [index, { id }] of past.bookings.entries()) {
     await seeker.post(`/bookings/${id}/ratings`, { stars: 5 - index, comment: "Neat work." });
     await workers[index].post(`/bookings/${id}/ratings`, { stars: 5 });
@@ -77,7 +83,7 @@ export default [
     name: "dashboard",
     login: asSeeker,
     route: "/seeker/dashboard",
-    states: ["loading", "error", "offline"],
+    states: STATES,
   },
   {
     name: "dashboard-full",
@@ -87,7 +93,16 @@ export default [
   },
   { name: "dashboard-first-time", login: asNewSeeker, route: "/seeker/dashboard" },
   { name: "site-form", login: asNewSeeker, route: "/sites/new", options: { height: 1050 } },
-  { name: "site", login: asSeeker, route: getSiteRoute, options: { height: 1150 } },
+  { name: "site-form-errors", login: asNewSeeker, route: "/sites/new", steps: press("sites.save") },
+  {
+    name: "site-edit",
+    login: asSeeker,
+    route: ({ data }) => `/sites/${data.site.id}/edit`,
+    states: STATES,
+  },
+  { name: "sites", login: asSeeker, route: "/sites", states: STATES },
+  { name: "sites-empty", login: asNewSeeker, route: "/sites" },
+  { name: "site", login: asSeeker, route: getSiteRoute, states: STATES, options: { height: 1150 } },
   { name: "site-unconfirmed", login: asSeeker, route: ({ data }) => `/sites/${data.otherSite.id}` },
   { name: "labour-cost", login: asSeeker, route: getSiteRoute, steps: press("sites.labourCost") },
   {
@@ -96,10 +111,22 @@ export default [
     route: getSiteRoute,
     steps: press("sites.progress.post"),
   },
-  { name: "progress", login: asWorker, route: ({ data }) => `/sites/${data.site.id}/progress` },
-  { name: "teams", login: asSeeker, route: "/teams" },
+  {
+    name: "progress",
+    login: asWorker,
+    route: ({ data }) => `/sites/${data.site.id}/progress`,
+    states: STATES,
+  },
+  {
+    name: "progress-empty",
+    login: asSeeker,
+    route: ({ data }) => `/sites/${data.otherSite.id}/progress`,
+  },
+  { name: "teams", login: asSeeker, route: "/teams", states: STATES },
+  { name: "teams-empty", login: asNewSeeker, route: "/teams" },
   { name: "team-form", login: asNewSeeker, route: "/teams", steps: press("teams.add") },
-  { name: "team", login: asSeeker, route: getTeamRoute },
+  { name: "team", login: asSeeker, route: getTeamRoute, states: STATES },
+  { name: "team-empty", login: asSeeker, route: ({ data }) => `/teams/${data.otherTeam.id}` },
   { name: "team-member", login: asSeeker, route: getTeamRoute, steps: openMember },
   {
     name: "team-move",
@@ -107,14 +134,17 @@ export default [
     route: getTeamRoute,
     async steps(context) {
       await openMember(context);
-      await press("teams.move")(context);
-      await context.page.getByRole("radio", { name: "Plaster" }).click();
+      await context.page
+        .getByRole("button", { name: context.t("teams.move") })
+        .dispatchEvent("click");
+      await context.page.getByRole("radio", { name: "Plaster" }).dispatchEvent("click");
     },
   },
   {
     name: "team-add",
     login: asSeeker,
     route: ({ data }) => `/teams/${data.otherTeam.id}/add`,
+    states: STATES,
     steps: ({ page }) => page.getByRole("checkbox").first().click(),
   },
   {
@@ -122,6 +152,7 @@ export default [
     login: asSeeker,
     route: "/workers",
     steps: press("common.skill.karigar", "radio"),
+    states: STATES,
   },
   { name: "worker-filters", login: asSeeker, route: "/workers", steps: press("common.filters") },
   {
@@ -134,12 +165,14 @@ export default [
     name: "worker",
     login: asSeeker,
     route: ({ data }) => `/workers/${data.worker.id}`,
+    states: STATES,
     options: { height: 1100 },
   },
   {
     name: "seeker",
     login: asWorker,
     route: ({ data }) => `/seekers/${data.seeker.id}`,
+    states: STATES,
     options: { height: 1100 },
   },
 ];

@@ -1,4 +1,5 @@
 import { AGENT_PHONE, createHalfDayBooking } from "../../../test/e2e/support/console";
+import stallRequests from "../stallRequests";
 
 async function sendAgentReply(backend, ticket, body) {
   const headers = { Cookie: `sahul_console=${(await backend.signIn(AGENT_PHONE)).token}` };
@@ -26,6 +27,8 @@ export async function setUp({ backend }) {
   return { worker, booking, question, dispute };
 }
 
+const STATES = ["loading", "error", "offline"];
+
 const login = ({ data }) => data.worker;
 
 export default [
@@ -36,7 +39,7 @@ export default [
     steps: ({ page, t }) =>
       page.getByRole("button", { name: t("support.question.wrongDay") }).click(),
   },
-  { name: "tickets", login, route: "/support?tab=tickets", states: ["loading", "error"] },
+  { name: "tickets", login, route: "/support?tab=tickets", states: STATES },
   { name: "no-tickets", login: "seeker", route: "/support?tab=tickets" },
   {
     name: "question-form",
@@ -49,8 +52,19 @@ export default [
     login,
     route: ({ backend, data }) =>
       `/support/new?bookingId=${data.booking.id}&date=${backend.getDate()}`,
+    states: STATES,
+  },
+  {
+    name: "dispute-submitting",
+    login,
+    route: ({ data }) => `/support/new?bookingId=${data.booking.id}`,
+    async steps({ page, t }) {
+      await page.getByRole("radio").first().click();
+      await stallRequests(page);
+      await page.getByRole("button", { name: t("common.send") }).click();
+    },
   },
   { name: "redeem-form", login, route: "/support/new?kind=redeem" },
   { name: "question", login, route: ({ data }) => `/support/${data.question.id}` },
-  { name: "dispute", login, route: ({ data }) => `/support/${data.dispute.id}` },
+  { name: "dispute", login, route: ({ data }) => `/support/${data.dispute.id}`, states: STATES },
 ];
