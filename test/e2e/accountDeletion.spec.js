@@ -19,6 +19,7 @@ test("a worker downloads her data, deletes her account and shows as Former user"
 
   await page.getByRole("button", { name: "Delete account" }).click();
   await expect(page.getByText("You are still owed ₹400")).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole("button", { name: "Delete my account" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
 

@@ -17,6 +17,7 @@ test("a dispute goes from the app to the console and back as a corrected amount 
   await app.getByRole("button", { name: "Send" }).click();
   await expect(app.getByText("Waiting for reply")).toBeVisible();
   await expect(amountDue).toContainText("₹400");
+  await expectAccessible(app);
 
   const page = await openConsole({ backend, openApp }, "/disputes");
   await page

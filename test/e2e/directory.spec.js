@@ -29,6 +29,8 @@ test("a builder widens the search, finds a karigar and invites them", async ({
   await expectAccessible(page);
 
   await getButton(page, "Imran Ansari").click();
+  await expect(getButton(page, "Invite to a job")).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, "Invite to a job").click();
   await getButton(page.getByRole("dialog"), /^Send/).click();
   await expect(page.getByRole("dialog")).toBeHidden();

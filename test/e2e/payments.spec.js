@@ -106,8 +106,12 @@ test("a week's wages for a site take five taps from the dashboard", async ({
   const page = await openApp("/seeker/dashboard", { user: seeker });
 
   await page.getByRole("button", { name: "Pay", exact: true }).click();
+  await expect(getButton(page, "Lata More")).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, "Pay everyone").click();
   await getButton(page, "Kothrud Heights").click();
+  await expect(getButton(page, "Record as paid")).toBeEnabled();
+  await expectAccessible(page);
   await getButton(page, "Record as paid").click();
   await getButton(page.getByRole("dialog"), "Confirm").click();
 
@@ -117,6 +121,8 @@ test("a week's wages for a site take five taps from the dashboard", async ({
 
   await page.getByRole("tab", { name: "Paid" }).click();
   await getButton(page, "Reports").click();
+  await expect(getButton(page, "Wage register: Share Excel file")).toBeVisible();
+  await expectAccessible(page);
   const workbook = await downloadFile(page, "Wage register: Share Excel file");
   expect(workbook.name).toMatch(/^wage-register-.*\.xlsx$/);
   expect(workbook.content.subarray(0, 2).toString()).toBe("PK");

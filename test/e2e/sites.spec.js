@@ -16,6 +16,7 @@ test("a first-time builder creates a site and confirms its position by GPS", asy
 
   await getButton(page, "Add your site").click();
   await page.getByLabel("Site name").fill("Riverside Towers");
+  await expectAccessible(page);
   await getButton(page, "Save site").click();
   await expect(page.getByText("Please fill this in.")).toBeVisible();
   await page.getByLabel("Address").fill("12 Station Road");
@@ -75,6 +76,8 @@ test("a builder forms a team, names its lead and moves a worker to another site"
   const page = await openApp("/seeker/dashboard", { user: seeker });
 
   await page.getByRole("button", { name: "Teams", exact: true }).click();
+  await expect(getButton(page, "Plaster")).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, "New team").click();
   await page.getByLabel("Team name").fill("Masonry");
   await getButton(page, "Save").click();
