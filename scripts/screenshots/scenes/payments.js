@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { createWorkedBookings } from "../../../test/e2e/support/wages";
+import resetSheetScroll from "../resetSheetScroll";
 import stallRequests from "../stallRequests";
 
 export const isSeeded = false;
@@ -62,8 +63,6 @@ async function openPaySheet({ page }) {
   });
 }
 
-// Steps in a sheet dispatch their click: Playwright's own first scrolls a moving sheet's clipped
-// container, which leaves the sheet's over-drag padding in the picture.
 export default [
   { name: "due", login: getSeeker, route: "/seeker/payments", states: STATES },
   { name: "empty", login: ({ data }) => data.emptySeeker, route: "/seeker/payments" },
@@ -74,10 +73,9 @@ export default [
     route: "/seeker/payments",
     async steps({ page, t }) {
       await openPaySheet({ page });
-      await page
-        .getByText(t("payments.sheet.changeAmount"), { exact: true })
-        .dispatchEvent("click");
+      await page.getByText(t("payments.sheet.changeAmount"), { exact: true }).click();
       await page.getByLabel(t("payments.sheet.amount")).fill("4000");
+      await resetSheetScroll(page);
     },
   },
   {
@@ -86,10 +84,9 @@ export default [
     route: "/seeker/payments",
     async steps({ page, t }) {
       await openPaySheet({ page });
-      await page
-        .getByRole("radio", { name: t("payments.sheet.method.upi") })
-        .dispatchEvent("click");
-      await page.getByRole("button", { name: t("common.continue") }).dispatchEvent("click");
+      await page.getByRole("radio", { name: t("payments.sheet.method.upi") }).click();
+      await page.getByRole("button", { name: t("common.continue") }).click();
+      await resetSheetScroll(page);
     },
   },
   {
@@ -98,11 +95,10 @@ export default [
     route: "/seeker/payments",
     async steps({ page, t }) {
       await openPaySheet({ page });
-      await page
-        .getByText(t("payments.sheet.changeAmount"), { exact: true })
-        .dispatchEvent("click");
+      await page.getByText(t("payments.sheet.changeAmount"), { exact: true }).click();
       await page.getByLabel(t("payments.sheet.amount")).fill("90000");
-      await page.getByRole("button", { name: "₹90,000" }).dispatchEvent("click");
+      await page.getByRole("button", { name: "₹90,000" }).click();
+      await resetSheetScroll(page);
     },
   },
   {
@@ -112,7 +108,8 @@ export default [
     async steps({ page }) {
       await openPaySheet({ page });
       await stallRequests(page);
-      await page.getByRole("dialog").getByRole("button", { name: "₹3,600" }).dispatchEvent("click");
+      await page.getByRole("dialog").getByRole("button", { name: "₹3,600" }).click();
+      await resetSheetScroll(page);
     },
   },
   { name: "pending", login: getSeeker, route: "/seeker/payments?tab=pending" },

@@ -1,3 +1,5 @@
+import resetSheetScroll from "../resetSheetScroll";
+
 export const isSeeded = false;
 
 const STATES = ["loading", "error", "offline"];
@@ -134,10 +136,9 @@ export default [
     route: getTeamRoute,
     async steps(context) {
       await openMember(context);
-      await context.page
-        .getByRole("button", { name: context.t("teams.move") })
-        .dispatchEvent("click");
-      await context.page.getByRole("radio", { name: "Plaster" }).dispatchEvent("click");
+      await press("teams.move")(context);
+      await context.page.getByRole("radio", { name: "Plaster" }).click();
+      await resetSheetScroll(context.page);
     },
   },
   {
