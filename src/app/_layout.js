@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { colors } from "@/assets/theme";
 import UiProvider from "@/components/UiProvider";
+import { useHomePrefetch } from "@/features/home";
 import { useUserSync } from "@/features/profile";
 import { SyncBanner, useQueueReplay } from "@/features/queue";
 import useSession from "@/hooks/useSession";
@@ -22,6 +23,7 @@ SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
   const { userId, stage } = useSession();
+  useHomePrefetch();
   useUserSync();
   useQueueReplay(queueHandlers);
   useEffect(() => SplashScreen.hide(), []);

@@ -19,6 +19,22 @@ jest.mock("socket.io-client", () => {
   return { ...actual, io: jest.fn(io) };
 });
 
+const HOME_FIELDS = [
+  ["user", "GET /me", null],
+  ["unreadCounts", "GET /notifications/counts", { notifications: 0, messages: 0 }],
+  ["schedule", "GET /me/schedule", { bookings: [], todayAttendance: null }],
+  ["pendingRatings", "GET /ratings/pending", { items: [], totalCount: 0, nextCursor: null }],
+];
+
+/** Combines the responses of the other routes, as the server does. */
+function buildHome(api, request) {
+  const entries = HOME_FIELDS.map(([field, route, emptyResponse]) => {
+    const handler = api.routes[route] ?? emptyResponse;
+    return [field, typeof handler === "function" ? handler(request) : handler];
+  });
+  return Object.fromEntries(entries);
+}
+
 /** Runs the timers and promises of the next `durationMs` of fake time. */
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -40,7 +56,11 @@ export default async function renderApp(
   { user = null, routes, services = createFakeServices(), language = "en", isOnline = true } = {},
 ) {
   queryClient.clear();
-  const api = mockApi({ "GET /me": user, ...routes });
+  const api = mockApi({
+    "GET /me": user,
+    "GET /me/home": (request) => buildHome(api, request),
+    ...routes,
+  });
   api.isReachable = isOnline;
   await storeSession({ user, language, services });
 

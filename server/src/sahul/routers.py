@@ -9,6 +9,7 @@ from sahul.core.router import router as core_router
 from sahul.dashboard.router import router as dashboard_router
 from sahul.directory.router import router as directory_router
 from sahul.geo.router import router as geo_router
+from sahul.home.router import router as home_router
 from sahul.jobs.router import router as jobs_router
 from sahul.notifications.router import router as notifications_router
 from sahul.payments.router import router as payments_router
@@ -22,6 +23,7 @@ from sahul.users.router import router as users_router
 
 ROUTERS = [
     jobs_router,
+    home_router,
     users_router,
     bookings_router,
     notifications_router,

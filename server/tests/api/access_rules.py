@@ -75,6 +75,7 @@ OPEN = {
         "GET /jobs",
         "POST /jobs/{id}/applications",
         "PUT /me/availability",
+        "GET /me/home",
         "PUT /me/id-photo",
         "GET /me/progress",
         "GET /me/schedule",

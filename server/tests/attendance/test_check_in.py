@@ -173,11 +173,3 @@ async def test_a_worker_cannot_check_in_after_the_booking_was_closed(
     response = await post_check_in(worker, booking, site, clock.now)
 
     assert response.json()["code"] == "booking_finished"
-
-
-async def test_the_schedule_says_when_a_rating_is_pending(worker, booking):
-    assert not (await worker.client.get("/me/schedule")).json()["hasPendingRating"]
-
-    await worker.client.post(f"/bookings/{booking.id}/close")
-
-    assert (await worker.client.get("/me/schedule")).json()["hasPendingRating"]

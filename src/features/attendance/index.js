@@ -3,6 +3,6 @@ export { default as CheckInPanel } from "./components/CheckInPanel";
 export { default as RosterScreen } from "./components/RosterScreen";
 export { useRosterPrefetch } from "./hooks/useRoster";
 export { default as useSchedule } from "./hooks/useSchedule";
-export { findScheduledBooking } from "./lib/cache";
+export { findScheduledBooking, SCHEDULE_KEY } from "./lib/cache";
 export { MARK_STYLES } from "./lib/marks";
 export { attendanceQueueHandlers } from "./lib/queueHandlers";

@@ -7,4 +7,4 @@ export { default as useMarkAllRead } from "./hooks/useMarkAllRead";
 export { default as useNotifications } from "./hooks/useNotifications";
 export { default as useOpenNotification } from "./hooks/useOpenNotification";
 export { default as usePushRegistration } from "./hooks/usePushRegistration";
-export { default as useUnreadCounts } from "./hooks/useUnreadCounts";
+export { UNREAD_COUNTS_KEY, default as useUnreadCounts } from "./hooks/useUnreadCounts";

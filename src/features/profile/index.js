@@ -5,4 +5,4 @@ export { default as SeekerFields } from "./components/SeekerFields";
 export { default as VerificationBanner } from "./components/VerificationBanner";
 export { default as WorkerFields } from "./components/WorkerFields";
 export { default as useProfileForm } from "./hooks/useProfileForm";
-export { default as useUserSync } from "./hooks/useUserSync";
+export { getUserSyncOptions, default as useUserSync } from "./hooks/useUserSync";

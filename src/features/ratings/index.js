@@ -10,6 +10,7 @@ export { default as StarPicker } from "./components/StarPicker";
 export { default as SubjectRow } from "./components/SubjectRow";
 export { default as useBookingRatings } from "./hooks/useBookingRatings";
 export { default as useCrewRatings } from "./hooks/useCrewRatings";
+export { NEXT_PENDING_RATING_KEY } from "./hooks/useNextPendingRating";
 export { default as usePendingRatings } from "./hooks/usePendingRatings";
 export { default as useRatingForm } from "./hooks/useRatingForm";
 export { default as useRatingSummary } from "./hooks/useRatingSummary";

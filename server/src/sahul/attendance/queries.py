@@ -24,8 +24,6 @@ from sahul.bookings.models import BookingStatus
 from sahul.bookings.queries import list_next_bookings
 from sahul.core.clock import count_days
 from sahul.core.context import Context
-from sahul.core.pagination import PageQuery
-from sahul.ratings.queries import list_pending_ratings
 from sahul.sites.models import Site
 from sahul.users.models import User
 
@@ -34,7 +32,6 @@ SCHEDULE_LENGTH = 6
 
 async def get_schedule(context: Context, worker: Principal) -> ScheduleResponse:
     bookings = await list_next_bookings(context, worker.id, SCHEDULE_LENGTH)
-    pending_ratings = await list_pending_ratings(context, worker, PageQuery(limit=1))
     attendance = None
     if bookings:
         attendance = await context.session.scalar(
@@ -45,7 +42,6 @@ async def get_schedule(context: Context, worker: Principal) -> ScheduleResponse:
     return ScheduleResponse(
         bookings=bookings,
         today_attendance=DayRecord.model_validate(attendance) if attendance else None,
-        has_pending_rating=bool(pending_ratings.items),
         check_in_limits=CheckInLimits(
             max_distance_meters=MAX_DISTANCE_METERS, max_accuracy_meters=MAX_ACCURACY_METERS
         ),

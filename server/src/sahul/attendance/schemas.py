@@ -122,4 +122,3 @@ class ScheduleResponse(Schema):
     bookings: list[BookingDetail] = Field(description="Running and upcoming, earliest first.")
     today_attendance: DayRecord | None
     check_in_limits: CheckInLimits
-    has_pending_rating: bool

@@ -9,7 +9,6 @@ import Row from "@/components/Row";
 import Screen from "@/components/Screen";
 import SectionHeader from "@/components/SectionHeader";
 import Touchable from "@/components/Touchable";
-import { useSchedule } from "@/features/attendance";
 import { TodayCard, UpcomingBookings } from "@/features/bookings";
 import { JobFeedList, useSearchFilters } from "@/features/jobs";
 import { NotificationBell, PushPermissionPrompt } from "@/features/notifications";
@@ -23,8 +22,6 @@ export default function WorkerHomeScreen() {
   const { t } = useTranslation();
   const { name, workerProfile } = useMe();
   const [filters, updateFilters] = useSearchFilters();
-  // Comes with TodayCard's request, which spares RatingPrompt's on most days.
-  const { hasPendingRating } = useSchedule();
 
   return (
     <Screen
@@ -52,7 +49,7 @@ export default function WorkerHomeScreen() {
             <VerificationBanner />
             <TodayCard />
             <UpcomingBookings />
-            {hasPendingRating ? <RatingPrompt /> : null}
+            <RatingPrompt />
             <PushPermissionPrompt />
             <SectionHeader
               title={t("jobs.home.jobsForYou")}

@@ -15,7 +15,6 @@ export default function useSchedule() {
     todayBooking: bookings.find(({ startDate, endDate }) => startDate <= today && today <= endDate),
     todayAttendance: data?.todayAttendance?.date === today ? data.todayAttendance : null,
     upcomingBookings: bookings.filter(({ startDate }) => today < startDate),
-    hasPendingRating: data?.hasPendingRating ?? false,
     checkInLimits: data?.checkInLimits,
   };
 }

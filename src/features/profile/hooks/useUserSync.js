@@ -6,8 +6,21 @@ import useIsOnline from "@/hooks/useIsOnline";
 import useMe from "@/hooks/useMe";
 import usePreference from "@/hooks/usePreference";
 import { userUpdated } from "@/redux/sessionSlice";
+import store from "@/redux/store";
 
 import profileApi from "../api/profileApi";
+
+/** The store holds the user; this query only makes the "me" topic refresh it. */
+export function getUserSyncOptions(userId, fetchUser = profileApi.getMe) {
+  return {
+    queryKey: ["me", "session", userId],
+    async queryFn({ signal }) {
+      const user = await fetchUser();
+      if (!signal.aborted) store.dispatch(userUpdated(user));
+      return null;
+    },
+  };
+}
 
 /** Keeps the stored user current, and the server's notification language equal to the app's. */
 export default function useUserSync() {
@@ -16,16 +29,7 @@ export default function useUserSync() {
   const isOnline = useIsOnline();
   const [language] = usePreference("language");
 
-  // The store holds the user; this query only makes the "me" topic refresh it.
-  const { dataUpdatedAt } = useQuery({
-    queryKey: ["me", "session", me?.id],
-    async queryFn({ signal }) {
-      const user = await profileApi.getMe();
-      if (!signal.aborted) dispatch(userUpdated(user));
-      return null;
-    },
-    enabled: Boolean(me),
-  });
+  const { dataUpdatedAt } = useQuery({ ...getUserSyncOptions(me?.id), enabled: Boolean(me) });
 
   const needsLanguageUpdate = Boolean(me && language && me.language !== language);
   useEffect(() => {
