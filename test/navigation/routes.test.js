@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { isRouteAllowed } from "@/navigation/routeAccess";
+import { isMemberStage, isRouteAllowed } from "@/navigation/routeAccess";
 
-import renderApp from "../support/renderApp";
+import renderApp, { advanceTime } from "../support/renderApp";
+import { buildSampleRoutes, RECORD_ID } from "../support/sampleRoutes";
 import { readSourceFiles } from "../support/sourceFiles";
 import { buildNewUser, buildSeeker, buildWorker } from "../support/users";
 
-const RECORD_ID = "00000000-0000-4000-8000-0000000000aa";
 const USERS_BY_STAGE = {
   signedOut: null,
   noRole: buildNewUser(),
@@ -35,5 +35,34 @@ test.each(cases)(
 
     expect(services.crashReporter.recordError).not.toHaveBeenCalled();
     expect(screen.queryAllByText(/\S/).length).toBeGreaterThan(0);
+  },
+);
+
+/** Lists the strings outside a Text, which a browser shows and a phone throws on. */
+function listBareStrings(element) {
+  if (typeof element === "string") return [element];
+  return element.type === "Text" ? [] : element.children.flatMap(listBareStrings);
+}
+
+function buildRoutes(stage) {
+  // The sample user would replace the signed-in one.
+  const { "GET /me": user, "GET /me/home": home, ...routes } = buildSampleRoutes();
+  if (stage === "seeker") routes[`GET /jobs/${RECORD_ID}`].workerView = null;
+  return { ...routes, "POST /threads": routes[`GET /threads/${RECORD_ID}`] };
+}
+
+test.each(cases.filter(({ stage }) => isMemberStage(stage)))(
+  "$routeName renders its content for $stage",
+  async ({ routeName, stage }) => {
+    const { services } = await renderApp(toUrl(routeName), {
+      user: USERS_BY_STAGE[stage],
+      routes: buildRoutes(stage),
+    });
+    await advanceTime(10);
+
+    expect(services.crashReporter.recordError).not.toHaveBeenCalled();
+    expect(screen.queryByText(/No mock for/)).toBeNull();
+    expect(screen.queryByLabelText("Loading")).toBeNull();
+    expect(listBareStrings(screen.root)).toEqual([]);
   },
 );

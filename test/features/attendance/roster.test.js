@@ -1,9 +1,12 @@
-import { fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 
+import { invalidateTopics } from "@/api/queryClient";
 import Avatar from "@/components/Avatar";
 import { addDays, getToday } from "@/utils/dates";
+import { synchronizeClock } from "@/utils/serverClock";
 
 import renderApp, { advanceTime } from "../../support/renderApp";
+import getSocketServer from "../../support/socketServer";
 import { buildSeeker } from "../../support/users";
 
 // Every row renders one avatar, so its calls count the renders of the rows.
@@ -63,6 +66,8 @@ async function confirmBulkMark(name) {
 function listSentMarks(api) {
   return api.getRequests("PUT /attendance").map(({ body }) => body.marks);
 }
+
+afterEach(() => act(() => synchronizeClock(new Date().toUTCString())));
 
 test("marking one worker renders only that row again", async () => {
   await renderRoster(["Anil", "Bina", "Chandu"].map((name) => buildEntry(name)));
@@ -166,3 +171,31 @@ test.each(["2099-01-01", "2020-02-31", "soon"])(
     expect(listSentMarks(api)).toMatchObject([[{ date: getToday() }]]);
   },
 );
+
+test("a run of marks and their socket events download the roster once", async () => {
+  const names = ["Anil", "Bina", "Chandu"];
+  const { api } = await renderRoster(names.map((name) => buildEntry(name)));
+  const server = getSocketServer();
+  await server.accept();
+  api.requests.length = 0;
+
+  for (const name of names) {
+    await pressElement(getMarkButton(name, "Present"));
+    await server.emit("data:changed", { topics: ["attendance"] });
+    await advanceTime(1_000);
+  }
+  await advanceTime(5_000);
+
+  expect(api.getRequests("GET /attendance")).toHaveLength(1);
+});
+
+test("on a phone with a wrong date, a mark goes to the server's date", async () => {
+  const { api } = await renderRoster([buildEntry("Anil")]);
+  api.responseHeaders = { date: "Mon, 02 Mar 2020 04:00:00 GMT" };
+  await act(() => invalidateTopics(["attendance"]));
+  await advanceTime(10);
+
+  await pressElement(getMarkButton("Anil", "Present"));
+
+  expect(listSentMarks(api)).toMatchObject([[{ date: "2020-03-02" }]]);
+});
