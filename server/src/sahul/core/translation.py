@@ -58,7 +58,7 @@ def _get_locale(language: Language) -> Locale:
 def format_money(paise: int) -> str:
     """Format with Indian grouping, and with paise only when there are some: ₹1,23,456.50."""
     pattern = "₹#,##,##0.00" if paise % 100 else "₹#,##,##0"
-    return numbers.format_decimal(paise / 100, pattern, locale="en_IN")
+    return numbers.format_decimal(paise / 100, pattern, locale=_get_locale(Language.ENGLISH))
 
 
 def format_date(language: Language, day: date, pattern: str = "d MMM") -> str:

@@ -15,6 +15,7 @@ from sahul.bookings.settlement import settle_bookings
 from sahul.core.context import Context
 from sahul.core.errors import ConflictError, InvalidInputError, NotFoundError, UnavailableError
 from sahul.core.idempotency import insert_once
+from sahul.core.row_arrays import build_bulk_insert
 from sahul.notifications.service import store_alerts
 from sahul.payments.alerts import build_worker_alert
 from sahul.payments.models import Payment, PaymentMethod, PaymentStatus
@@ -36,23 +37,21 @@ FIRST_RECONCILIATION_DELAY = timedelta(minutes=2)
 def _build_columns(
     context: Context, booking: Booking, method: PaymentMethod, amount: int
 ) -> dict[str, Any]:
+    is_checkout = method == PaymentMethod.APP
     return {
         "worker_id": booking.worker_id,
         "seeker_id": booking.seeker_id,
         "site_id": booking.site_id,
         "amount": amount,
         "method": method,
-        "status": PaymentStatus.CREATED,
+        "status": PaymentStatus.CREATED if is_checkout else PaymentStatus.PENDING,
         "created_at": context.now,
+        "follow_up_at": None if is_checkout else context.now + CONFIRMATION_PERIOD,
     }
 
 
-async def _record_payments(context: Context, payments: Sequence[Payment]) -> None:
-    """Store cash or UPI `payments` and ask their workers to confirm them."""
-    for payment in payments:
-        payment.status = PaymentStatus.PENDING
-        payment.follow_up_at = context.now + CONFIRMATION_PERIOD
-    context.session.add_all(payments)
+async def _announce_records(context: Context, payments: Sequence[Payment]) -> None:
+    """Count new cash or UPI `payments` as pending, and ask their workers to confirm them."""
     await settle_bookings(context, [payment.booking_id for payment in payments])
     await store_alerts(
         context, [build_worker_alert(payment, "payment_recorded") for payment in payments]
@@ -141,7 +140,7 @@ async def create_payment(context: Context, seeker_id: UUID, request: PaymentRequ
     )
     if is_checkout:
         return await _open_checkout(context, payment, request)
-    await _record_payments(context, [payment])
+    await _announce_records(context, [payment])
     return payment
 
 
@@ -166,15 +165,18 @@ async def create_pay_run(
             if amounts[booking.id] > get_payable_amount(booking):
                 raise ConflictError("amount_due_changed")
         method = PaymentMethod(request.method)
-        payments = [
-            Payment(
-                booking_id=booking.id,
-                pay_run_id=run_id,
+        rows = [
+            {
+                "id": uuid4(),
+                "booking_id": booking.id,
+                "pay_run_id": run_id,
                 **_build_columns(context, booking, method, amounts[booking.id]),
-            )
+            }
             for booking in bookings.values()
         ]
-        await _record_payments(context, payments)
+        insert = build_bulk_insert(Payment, rows).returning(Payment)
+        payments = list(await context.session.scalars(insert))
+        await _announce_records(context, payments)
     return PayRunResponse(
         id=run_id,
         payment_count=len(payments),
