@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, sizes, spacing } from "@/assets/theme";
 
-import AppText from "./AppText";
+import AppText, { LARGE_TEXT_MAX_SCALE } from "./AppText";
 import Column from "./Column";
 import IconButton from "./IconButton";
 import Row from "./Row";
@@ -44,6 +44,7 @@ export default function AppHeader({ title, subtitle, back, left, right }) {
               variant={isCompact ? "heading" : "title"}
               role="heading"
               aria-level={1}
+              maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
               numberOfLines={subtitle ? 1 : 2}
             >
               {title}

@@ -3,7 +3,7 @@ import { StyleSheet, Text } from "react-native";
 import { colors, typography } from "@/assets/theme";
 
 // Large text grows less with the font scale, so that an amount or a title stays on one line.
-const LARGE_TEXT_MAX_SCALE = 1.1;
+export const LARGE_TEXT_MAX_SCALE = 1.1;
 
 // Tamil letters are drawn larger and far wider than those of the other scripts at one font size.
 const TAMIL_SCRIPT_PATTERN = /[\u0b80-\u0bff]/;

@@ -2,13 +2,16 @@ import { StyleSheet, View } from "react-native";
 
 import { sizes, spacing } from "@/assets/theme";
 
+import Amount from "./Amount";
 import AppText from "./AppText";
 import Column from "./Column";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
 import Row from "./Row";
 import Touchable from "./Touchable";
+import useIsNarrowLayout from "./useIsNarrowLayout";
 
+/** `amount` holds the props of an Amount, which moves under the title in a narrow layout. */
 export default function ListRow({
   title,
   titleAccessory,
@@ -19,6 +22,7 @@ export default function ListRow({
   left,
   right,
   value,
+  amount,
   onPress,
   chevron = Boolean(onPress),
   destructive = false,
@@ -26,6 +30,7 @@ export default function ListRow({
   children,
   ...containerProps
 }) {
+  const isNarrow = useIsNarrowLayout();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -43,12 +48,14 @@ export default function ListRow({
         </Row>
         {subtitle ? <AppText variant="meta">{subtitle}</AppText> : null}
         {children}
+        {amount && isNarrow ? <Amount {...amount} align="flex-start" /> : null}
       </Column>
       {value ? (
         <AppText color="muted" align="right" style={styles.value}>
           {value}
         </AppText>
       ) : null}
+      {amount && !isNarrow ? <Amount {...amount} /> : null}
       {right}
       {chevron ? <Icon name="chevron-forward" color="muted" /> : null}
     </Container>

@@ -1,5 +1,6 @@
 import { goOffline, PHOTO_PATH } from "../../../test/e2e/support";
 import { sendChatPhoto } from "../../../test/e2e/support/chat";
+import resetSheetScroll from "../resetSheetScroll";
 
 export const isSeeded = false;
 
@@ -71,7 +72,8 @@ export default [
     ...room,
     async steps({ page, t }) {
       await pressButton(page, t("chat.menu.title"));
-      await page.getByRole("button", { name: t("chat.report.action") }).dispatchEvent("click");
+      await page.getByRole("button", { name: t("chat.report.action") }).click();
+      await resetSheetScroll(page);
     },
   },
   { name: "photo-source", ...room, steps: ({ page, t }) => pressButton(page, t("chat.addPhoto")) },
@@ -81,7 +83,8 @@ export default [
     async steps({ page, t }) {
       await pressButton(page, t("chat.addPhoto"));
       const chooser = page.waitForEvent("filechooser");
-      await page.getByRole("button", { name: t("profile.idPhoto.gallery") }).dispatchEvent("click");
+      await page.getByRole("button", { name: t("profile.idPhoto.gallery") }).click();
+      await resetSheetScroll(page);
       await (await chooser).setFiles(PHOTO_PATH);
     },
   },

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Screen from "@/components/Screen";
 import SegmentedControl from "@/components/SegmentedControl";
+import useIsNarrowLayout from "@/components/useIsNarrowLayout";
 import {
   FilterChips,
   FilterSheet,
@@ -16,6 +17,7 @@ export default function JobSearchScreen() {
   const [filters, updateFilters] = useSearchFilters();
   const [view, setView] = useState("list");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrow = useIsNarrowLayout();
   const Results = view === "list" ? JobFeedList : JobFeedMap;
 
   return (
@@ -25,8 +27,8 @@ export default function JobSearchScreen() {
       right={
         <SegmentedControl
           options={[
-            { value: "list", label: t("jobs.search.list"), icon: "list" },
-            { value: "map", label: t("jobs.search.map"), icon: "map-outline" },
+            { value: "list", label: t("jobs.search.list"), icon: isNarrow ? null : "list" },
+            { value: "map", label: t("jobs.search.map"), icon: isNarrow ? null : "map-outline" },
           ]}
           value={view}
           onChange={setView}

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Badge from "@/components/Badge";
 import LevelBadge from "@/components/LevelBadge";
 import MetaItem from "@/components/MetaItem";
@@ -35,16 +34,16 @@ export default function ApplicantSummary({ applicant }) {
   const { t } = useTranslation();
   const { experienceYears, completedDays, distanceKm } = applicant;
   // A hired worker is paid the job's rate, whatever they asked.
-  const askingRate = applicant.bookingId ? null : (
-    <Amount paise={applicant.dailyRate} label={t("applications.asks")} />
-  );
+  const askingRate = applicant.bookingId
+    ? null
+    : { paise: applicant.dailyRate, label: t("applications.asks") };
   return (
     <>
       <PersonRow
         name={applicant.name}
         verified={applicant.verification === "verified"}
         chevron={false}
-        right={askingRate}
+        amount={askingRate}
         onPress={() => router.push(`/workers/${applicant.workerId}`)}
       >
         <RatingLabel rating={applicant.mRating} count={applicant.ratingCount} />

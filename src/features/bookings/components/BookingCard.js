@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Badge from "@/components/Badge";
 import Card from "@/components/Card";
 import Divider from "@/components/Divider";
@@ -24,12 +23,10 @@ export default function BookingCard({ booking }) {
         skill={booking.role}
         title={booking.siteName}
         subtitle={booking.seekerName}
-        right={
-          booking.status === "completed" ? (
-            <Amount paise={earnedAmount} caption={t("bookings.earned")} />
-          ) : (
-            <Amount paise={booking.ratePerDay} caption={t("common.perDay")} />
-          )
+        amount={
+          booking.status === "completed"
+            ? { paise: earnedAmount, caption: t("bookings.earned") }
+            : { paise: booking.ratePerDay, caption: t("common.perDay") }
         }
       />
       <Row wrap gap="md">

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import ListRow from "@/components/ListRow";
 
 /** The top row of every card about a job. */
@@ -11,7 +10,7 @@ export default function JobHeading({ job, ...rowProps }) {
       skill={job.role}
       title={t(`common.skillTitle.${job.role}`)}
       subtitle={job.siteName}
-      right={<Amount paise={job.ratePerDay} caption={t("common.perDay")} />}
+      amount={{ paise: job.ratePerDay, caption: t("common.perDay") }}
       {...rowProps}
     />
   );

@@ -59,7 +59,11 @@ export default function EarningsChart({ months, selectedMonth, onSelect, label }
           onPress={() => onSelect(month)}
           style={styles.column}
         >
-          <AppText variant={month === selectedMonth ? "badge" : "caption"} numberOfLines={1}>
+          <AppText
+            variant={month === selectedMonth ? "badge" : "caption"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.1}
+          >
             {formatDatePattern(month, "MMM")}
           </AppText>
         </Touchable>

@@ -46,7 +46,7 @@ export default function WalletSummary({ wallet }) {
           {...REWARD_STYLES.cashback}
           title={t("rewards.type.cashback")}
           subtitle={t("rewards.wallet.cashbackRule", { percent: wallet.cashbackPercent })}
-          right={<Amount paise={wallet.cashbackAmount} variant="cardTitle" />}
+          amount={{ paise: wallet.cashbackAmount, variant: "cardTitle" }}
         />
         <ListRow
           {...REWARD_STYLES.bonus}
@@ -56,13 +56,13 @@ export default function WalletSummary({ wallet }) {
             days: intervalDays,
             rating: minRating,
           })}
-          right={<Amount paise={wallet.bonusAmount} variant="cardTitle" />}
+          amount={{ paise: wallet.bonusAmount, variant: "cardTitle" }}
         />
         {wallet.paidOutAmount > 0 ? (
           <ListRow
             {...REWARD_STYLES.payout}
             title={t("rewards.type.payout")}
-            right={<Amount paise={wallet.paidOutAmount} variant="cardTitle" />}
+            amount={{ paise: wallet.paidOutAmount, variant: "cardTitle" }}
           />
         ) : null}
       </ListGroup>

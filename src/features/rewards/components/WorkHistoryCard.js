@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Card from "@/components/Card";
 import ListRow from "@/components/ListRow";
 import MetaItem from "@/components/MetaItem";
@@ -18,7 +17,7 @@ export default function WorkHistoryCard({ item }) {
         skill={item.role}
         title={item.siteName}
         subtitle={item.seekerName}
-        right={<Amount paise={item.earnedAmount} />}
+        amount={{ paise: item.earnedAmount }}
       />
       <Row wrap gap="md">
         <MetaItem icon="calendar" label={formatDateRange(item.startDate, item.endDate)} />
