@@ -6,12 +6,20 @@ import "dayjs/locale/kn";
 import "dayjs/locale/mr";
 import "dayjs/locale/ta";
 import "dayjs/locale/te";
+import updateLocale from "dayjs/plugin/updateLocale";
 import utc from "dayjs/plugin/utc";
 import i18next from "i18next";
 
 import { getServerTime } from "./serverClock";
 
+dayjs.extend(updateLocale);
 dayjs.extend(utc);
+
+// The Tamil locale of dayjs has no abbreviations; these are from CLDR.
+dayjs.updateLocale("ta", {
+  monthsShort: "ஜன. பிப். மார். ஏப். மே ஜூன் ஜூலை ஆக. செப். அக். நவ. டிச.".split(" "),
+  weekdaysShort: "ஞாயி. திங். செவ். புத. வியா. வெள். சனி".split(" "),
+});
 
 // Asia/Kolkata has no daylight saving, so a fixed offset is exact. The dayjs timezone plugin
 // depends on Date parsing that Hermes does not implement.

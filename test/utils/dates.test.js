@@ -88,3 +88,8 @@ test("Bengali dates keep Latin digits", async () => {
   await i18n.changeLanguage("bn");
   expect(formatWeekdayDate("2027-03-01")).toBe("সোম, 1 মার্চ");
 });
+
+test("Tamil weekdays and months are abbreviated", async () => {
+  await i18n.changeLanguage("ta");
+  expect(formatWeekdayDate("2027-02-01")).toBe("திங்., 1 பிப்.");
+});
