@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: "center",
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
   text: { alignSelf: "stretch" },

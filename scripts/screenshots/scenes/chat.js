@@ -99,6 +99,6 @@ export default [
     name: "notification-settings",
     login: getWorker,
     route: "/settings/notifications",
-    states: STATES,
+    states: ["offline"],
   },
 ];

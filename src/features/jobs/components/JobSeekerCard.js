@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { spacing } from "@/assets/theme";
 import Card from "@/components/Card";
 import Column from "@/components/Column";
 import Notice from "@/components/Notice";
@@ -13,7 +14,7 @@ export default function JobSeekerCard({ seeker, action }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <Row wrap>
+      <Row wrap style={styles.row}>
         <Column style={styles.person}>
           <PersonRow
             name={seeker.name}
@@ -23,7 +24,7 @@ export default function JobSeekerCard({ seeker, action }) {
             <RatingLabel rating={seeker.seekerRating} count={seeker.ratingCount} />
           </PersonRow>
         </Column>
-        {action}
+        {action ? <Column style={styles.action}>{action}</Column> : null}
       </Row>
       {seeker.onTimePercent === null ? null : (
         <Notice
@@ -37,6 +38,8 @@ export default function JobSeekerCard({ seeker, action }) {
 }
 
 const styles = StyleSheet.create({
-  // On a narrow phone the action wraps, instead of squeezing the name.
-  person: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  row: { rowGap: spacing.sm },
+  // On a narrow phone the action wraps to a full-width row, instead of squeezing the name.
+  person: { flexGrow: 100, flexShrink: 1, flexBasis: 190 },
+  action: { flexGrow: 1 },
 });
