@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import AsyncIterator, Collection
 from datetime import date, time, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Mapped
 
 from sahul.bookings.access import lock_bookings
@@ -36,8 +36,11 @@ async def _lock_batches(
         await context.commit()
 
 
-async def _notify_both_sides(context: Context, bookings: Collection[Booking], kind: str) -> None:
+async def _notify_both_sides(context: Context, statement: Select[Booking], kind: str) -> None:
     """Each worker gets the alert `kind`, and each seeker one `crew_<kind>` per job."""
+    # Streamed, so that requests are served while tens of thousands of bookings load.
+    stream = await context.session.stream_scalars(statement.execution_options(yield_per=BATCH_SIZE))
+    bookings = [booking async for batch in stream.partitions() for booking in batch]
     worker_counts = Counter((booking.seeker_id, booking.job_id) for booking in bookings)
     worker_alerts = [build_booking_alert(booking, kind, booking.seeker_id) for booking in bookings]
     seeker_alerts = [
@@ -71,8 +74,7 @@ async def remind_of_starting_bookings(context: Context) -> None:
         Booking.status == BookingStatus.UPCOMING,
         Booking.start_date == context.today + timedelta(days=1),
     )
-    bookings = (await context.session.scalars(statement)).all()
-    await _notify_both_sides(context, bookings, "booking_starts")
+    await _notify_both_sides(context, statement, "booking_starts")
 
 
 async def announce_completed_bookings(context: Context) -> None:
@@ -82,8 +84,7 @@ async def announce_completed_bookings(context: Context) -> None:
         Booking.end_date == context.today - timedelta(days=1),
         Booking.completed_at == get_start_of_day(context.today),
     )
-    bookings = (await context.session.scalars(statement)).all()
-    await _notify_both_sides(context, bookings, "booking_completed")
+    await _notify_both_sides(context, statement, "booking_completed")
 
 
 TASKS = [
