@@ -40,6 +40,7 @@ async def seed_once(app: FastAPI) -> None:
             return
         await create_agent(context, AGENT.phone, AGENT.name)
 
+    print("Creating the sample marketplace…", flush=True)
     api = SeedApi(app)
     await api.set_clock(FINISHED_JOBS[0].start_day - 7, hour=10)
     for seeker in SEEKERS:
