@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import Badge from "@/components/Badge";
 import Card from "@/components/Card";
@@ -29,7 +30,9 @@ function RosterRow({ entry, date, mark, isQueued, failureMessage }) {
         name={entry.workerName}
         avatarSize={40}
         titleAccessory={
-          entry.isTeamLead ? <Badge label={t("attendance.teamLead")} tone="violet" /> : null
+          entry.isTeamLead ? (
+            <Badge label={t("attendance.teamLead")} tone="violet" style={styles.leadBadge} />
+          ) : null
         }
         onPress={() => router.push(`/bookings/${entry.bookingId}`)}
       >
@@ -52,3 +55,7 @@ function RosterRow({ entry, date, mark, isQueued, failureMessage }) {
 }
 
 export default memo(RosterRow);
+
+const styles = StyleSheet.create({
+  leadBadge: { flexShrink: 0 },
+});
