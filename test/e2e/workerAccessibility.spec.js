@@ -2,7 +2,7 @@ import { expect, expectAccessible, test } from "./support";
 import completeWork from "./support/completedWork";
 import { getVisibleText } from "./support/locators";
 
-test("the worker's screens outside the other specs' checks meet WCAG AA", async ({
+test("the worker's chat list, history, wallet, profile, rating and search meet WCAG AA", async ({
   backend,
   openApp,
 }) => {
