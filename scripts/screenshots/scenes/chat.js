@@ -73,7 +73,6 @@ export default [
     async steps({ page, t }) {
       await pressButton(page, t("chat.menu.title"));
       await page.getByRole("button", { name: t("chat.report.action") }).click();
-      await resetSheetScroll(page);
     },
   },
   { name: "photo-source", ...room, steps: ({ page, t }) => pressButton(page, t("chat.addPhoto")) },
