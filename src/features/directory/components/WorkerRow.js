@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Column from "@/components/Column";
 import PersonRow from "@/components/PersonRow";
 import RatingLabel from "@/components/RatingLabel";
@@ -16,7 +15,7 @@ export default function WorkerRow({ worker, detail, onPress }) {
         name={worker.name}
         verified={worker.verification === "verified"}
         subtitle={`${t(`common.skill.${worker.skill}`)} · ${experience}`}
-        right={<Amount paise={worker.dailyRate} label={t("applications.asks")} />}
+        amount={{ paise: worker.dailyRate, label: t("applications.asks") }}
         chevron={false}
         onPress={onPress}
       />

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Card from "@/components/Card";
 import MetaItem from "@/components/MetaItem";
 import PersonRow from "@/components/PersonRow";
@@ -19,7 +18,7 @@ export default function BalanceCard({ balance, onPress }) {
       <PersonRow
         name={getCounterpartName(balance, role)}
         subtitle={describeDays(balance, balance.paidAmount, t)}
-        right={<Amount paise={balance.amountDue} />}
+        amount={{ paise: balance.amountDue }}
       />
       <Row wrap justify="space-between">
         <MetaItem icon="business" label={balance.siteName} />

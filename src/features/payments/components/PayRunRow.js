@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Card from "@/components/Card";
 import Checkbox from "@/components/Checkbox";
 import ListRow from "@/components/ListRow";
@@ -23,7 +22,7 @@ export default function PayRunRow({ balance, isSelected, onChange }) {
         <ListRow
           title={balance.workerName}
           subtitle={describeDays(balance, settledAmount, t)}
-          right={<Amount paise={balance.payableAmount} color={isSelected ? "text" : "muted"} />}
+          amount={{ paise: balance.payableAmount, color: isSelected ? "text" : "muted" }}
         />
       </Checkbox>
       <BalanceBadges balance={balance} />

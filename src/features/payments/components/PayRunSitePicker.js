@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Badge from "@/components/Badge";
 import Card from "@/components/Card";
 import EmptyState from "@/components/EmptyState";
@@ -35,7 +34,7 @@ export default function PayRunSitePicker({ onSelect }) {
               icon="business"
               title={site.name}
               subtitle={t("common.workerCount", { count: site.payableCount })}
-              right={<Amount paise={site.payableAmount} />}
+              amount={{ paise: site.payableAmount }}
             />
             {site.overdueCount ? (
               <Badge

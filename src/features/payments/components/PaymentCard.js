@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import Amount from "@/components/Amount";
 import Card from "@/components/Card";
 import MetaItem from "@/components/MetaItem";
 import PersonRow from "@/components/PersonRow";
@@ -22,7 +21,7 @@ export default function PaymentCard({ payment }) {
       <PersonRow
         name={getCounterpartName(payment, role)}
         subtitle={`${t(`payments.method.${payment.method}`)} · ${formatRelativeDate(payment.createdAt)}`}
-        right={<Amount paise={payment.amount} color={isCounted ? "text" : "muted"} />}
+        amount={{ paise: payment.amount, color: isCounted ? "text" : "muted" }}
       />
       <Row wrap justify="space-between">
         <MetaItem icon="business" label={payment.siteName} />
