@@ -4,7 +4,7 @@ import i18next from "i18next";
 import { addDays, formatDatePattern } from "@/utils/dates";
 
 const DAYS_PER_WEEK = 7;
-// The "ddd" weekday names of these dayjs locales are whole words, wider than a day's tile.
+// In these languages a "ddd" weekday name can be wider than a day's tile.
 const LONG_WEEKDAY_LANGUAGES = ["bn", "ta"];
 
 export function formatWeekdayLabel(date) {
