@@ -66,7 +66,8 @@ async def load_days(context: Context, keys: Collection[DayKey]) -> dict[DayKey, 
         .join(Booking, Booking.id == requested.c.booking_id)
         .outerjoin(
             Attendance,
-            (Attendance.booking_id == Booking.id) & (Attendance.date == requested.c.date),
+            (Attendance.booking_id == requested.c.booking_id)
+            & (Attendance.date == requested.c.date),
         )
     )
     days: dict[DayKey, SheetDay] = {}

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, func, select, update
+from sqlalchemy import func, select, tuple_, update
 
 from sahul.attendance.models import Attendance, Mark
 from sahul.bookings.models import Booking
@@ -11,21 +11,22 @@ from sahul.core.context import Context
 from sahul.core.id_arrays import match_any_id
 from sahul.payments.models import Payment, PaymentStatus
 
+_DAY_COUNTS = select(
+    *(func.count().filter(Attendance.mark == mark) for mark in (Mark.PRESENT, Mark.HALF))
+).where(Attendance.booking_id == Booking.id)
 
-def _count_days(mark: Mark) -> ScalarSelect[int]:
-    return (
-        select(func.count())
-        .where(Attendance.booking_id == Booking.id, Attendance.mark == mark)
-        .scalar_subquery()
+_PAYMENT_SUMS = select(
+    *(
+        func.coalesce(func.sum(Payment.amount).filter(Payment.status == status), 0)
+        for status in (PaymentStatus.PAID, PaymentStatus.PENDING)
     )
+).where(Payment.booking_id == Booking.id)
 
-
-def _sum_payments(status: PaymentStatus) -> ScalarSelect[int]:
-    return (
-        select(func.coalesce(func.sum(Payment.amount), 0))
-        .where(Payment.booking_id == Booking.id, Payment.status == status)
-        .scalar_subquery()
-    )
+# Each pair is assigned from one subquery, which reads the booking's rows once.
+_TOTALS = {
+    tuple_(Booking.present_days, Booking.half_days): _DAY_COUNTS.scalar_subquery(),
+    tuple_(Booking.paid_amount, Booking.pending_amount): _PAYMENT_SUMS.scalar_subquery(),
+}
 
 
 async def recalculate_totals(context: Context, booking_ids: Collection[UUID]) -> Sequence[Booking]:
@@ -33,12 +34,7 @@ async def recalculate_totals(context: Context, booking_ids: Collection[UUID]) ->
     statement = (
         update(Booking)
         .where(match_any_id(Booking.id, booking_ids))
-        .values(
-            present_days=_count_days(Mark.PRESENT),
-            half_days=_count_days(Mark.HALF),
-            paid_amount=_sum_payments(PaymentStatus.PAID),
-            pending_amount=_sum_payments(PaymentStatus.PENDING),
-        )
+        .values(_TOTALS)
         .returning(Booking)
         .execution_options(populate_existing=True, synchronize_session=False)
     )
