@@ -66,7 +66,7 @@ SEEKERS = [PATIL, ANITA, SHREE_SAI, DECCAN]
 
 RIVERSIDE = SampleSite(PATIL, "Riverside Towers", "Survey 58, Nagar Road", "411006")
 KOTHRUD = SampleSite(PATIL, "Kothrud Heights", "Plot 12, Paud Road", "411038")
-BANER = SampleSite(PATIL, "Baner Villa", "Lane 4, Baner Road", "411045")
+BANER = SampleSite(PATIL, "Baner Villa", "Lane 4, Baner Road", "411069")
 SAI_RESIDENCY = SampleSite(SHREE_SAI, "Sai Residency", "Near Parvati Gaon bus stop", "411009")
 AUNDH_SCHOOL = SampleSite(SHREE_SAI, "Aundh School Wing", "ITI Road", "411007")
 METRO_DEPOT = SampleSite(DECCAN, "Metro Depot", "Range Hills Road", "411020")

@@ -1,4 +1,3 @@
-
 from dev.logins import LOGINS
 from dev.seed import seed_once
 from sahul.users.models import User
