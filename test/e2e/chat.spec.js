@@ -8,8 +8,8 @@ import {
   waitForCachedText,
 } from "./support";
 import { openLiveApp } from "./support/chat";
+import { getButton } from "./support/locators";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getText = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function sendText(page, text) {

@@ -1,10 +1,8 @@
 import { expect, expectAccessible, test } from "./support";
+import { getButton, getVisibleText } from "./support/locators";
 
 const KOTHRUD = { name: "Kothrud Heights", pinCode: "411038", lat: 18.5074, lng: 73.8077 };
 const CHINCHWAD = { name: "Chinchwad Depot", pinCode: "411019", lat: 18.6298, lng: 73.7997 };
-
-const getButton = (scope, name) => scope.getByRole("button", { name, exact: true });
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).first();
 
 test("a seeker posts a one-day job in three taps, and a worker applies in two", async ({
   backend,
