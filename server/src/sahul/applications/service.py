@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, ColumnElement, Row, Uuid, any_, exists, literal, select, update
+from sqlalchemy import ColumnElement, Row, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from sahul.applications.models import Application, ApplicationKind, ApplicationStatus
@@ -14,6 +14,7 @@ from sahul.bookings.models import Booking, BookingStatus
 from sahul.core.clock import get_start_of_day
 from sahul.core.context import Context
 from sahul.core.errors import ConflictError, ForbiddenError, NotFoundError
+from sahul.core.id_arrays import match_any_id
 from sahul.jobs.alerts import describe_job
 from sahul.jobs.models import Job
 from sahul.jobs.slots import lock_job, require_open_slot
@@ -171,7 +172,6 @@ async def withdraw_job_applications(context: Context, job: Job) -> int:
 
 
 async def reject_job_applications(context: Context, job_ids: Sequence[UUID]) -> None:
-    # One array parameter, since a day's expired jobs can exceed the limit on parameters.
-    condition = Application.job_id == any_(literal(job_ids, ARRAY(Uuid)))
+    condition = match_any_id(Application.job_id, job_ids)
     rows = await _end_applications(context, ApplicationStatus.REJECTED, condition)
     await _alert_applicants(context, rows, "job_closed")
