@@ -2,8 +2,8 @@ import pytest
 
 from sahul.notifications.models import Notification
 from sahul.payments.models import Payment
-from sahul.support.disputes import open_dispute
-from sahul.support.models import Ticket
+from sahul.support.disputes import Dispute, open_disputes
+from sahul.support.models import DisputeReason, Ticket
 
 
 @pytest.fixture
@@ -77,8 +77,8 @@ async def test_payment_of_another_booking_cannot_be_attached(factory, worker, se
 async def test_automatic_dispute_is_opened_and_announced_once(runtime, worker, booking, fetch_all):
     for _ in range(2):
         async with runtime.open_context() as context:
-            await open_dispute(
-                context, user_id=worker.id, booking_id=booking.id, reason="seeker_deleted"
+            await open_disputes(
+                context, [Dispute(worker.id, booking.id, DisputeReason.SEEKER_DELETED)]
             )
 
     [ticket] = await fetch_all(Ticket)

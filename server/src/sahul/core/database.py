@@ -2,7 +2,6 @@
 
 import asyncpg
 from sqlalchemy import make_url
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -41,11 +40,6 @@ def create_engine(database_url: str) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
-
-
-def get_constraint_name(error: IntegrityError) -> str | None:
-    """Return the name of the constraint that `error` violated."""
-    return getattr(error.orig and error.orig.__cause__, "constraint_name", None)
 
 
 class Database:

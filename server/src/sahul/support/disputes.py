@@ -45,17 +45,3 @@ async def open_disputes(context: Context, disputes: Sequence[Dispute]) -> None:
     await store_alerts(context, alerts)
     context.publish_change([user_id for user_id, _ in alerts], "tickets")
     await request_ticket_mails(context)
-
-
-async def open_dispute(
-    context: Context,
-    *,
-    user_id: UUID,
-    booking_id: UUID,
-    reason: str,
-    payment_id: UUID | None = None,
-    date: dt.date | None = None,
-) -> None:
-    """Idempotent. `reason` is a value of `DisputeReason`."""
-    dispute = Dispute(user_id, booking_id, DisputeReason(reason), payment_id, date)
-    await open_disputes(context, [dispute])
