@@ -6,11 +6,13 @@ import { Platform, TextInput } from "react-native";
 import App from "@/App";
 
 import { getDevApiUrl } from "./apiUrl";
+import { applyBrowserFontScale } from "./browserFontScale";
 import { createDevServices } from "./services";
 import SignInTools from "./signIn/SignInTools";
 
 if (Platform.OS === "web") {
   require("./browserFonts").loadBrowserFonts();
+  applyBrowserFontScale(Number(localStorage.getItem("sahul.dev.fontScale") ?? 1));
   // The bottom sheet calls this method, which react-native-web has only under its older name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
   // A phone grows a multiline input with its text.

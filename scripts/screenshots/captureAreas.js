@@ -25,7 +25,9 @@ function createLoginResolver(backend, data) {
 }
 
 for (const area of areas.length > 0 ? areas : allAreas) {
-  const { default: scenes, setUp, isSeeded = true } = require(path.join(SCENES_DIRECTORY, area));
+  const { default: scenes, setUp, isSeeded = true, languages } = require(
+    path.join(SCENES_DIRECTORY, area),
+  );
 
   test.describe(() => {
     test.use({ isSeeded });
@@ -37,15 +39,15 @@ for (const area of areas.length > 0 ? areas : allAreas) {
         ({ name }) => sceneNames.length === 0 || sceneNames.includes(name),
       );
 
-      for (const variant of variants) {
-        const variantName = `${variant.language}-${variant.width}`;
+      for (const { name: variantName, ...variant } of variants) {
+        if (languages && !languages.includes(variant.language)) continue;
         const shots = [];
         for (const scene of selectedScenes) {
           const user = await resolveLogin(scene.login);
           for (const state of ["content", ...((hasStates && scene.states) || [])]) {
             const label = state === "content" ? scene.name : `${scene.name}-${state}`;
             try {
-              const image = await captureScene(
+              const { image, defects } = await captureScene(
                 { openApp, backend },
                 { scene, user, data, variant, state },
               );
@@ -53,6 +55,8 @@ for (const area of areas.length > 0 ? areas : allAreas) {
               fs.mkdirSync(path.dirname(imagePath), { recursive: true });
               fs.writeFileSync(imagePath, image);
               shots.push({ label, image });
+              const unexpectedDefects = defects.filter(({ kind }) => kind !== scene.acceptedDefect);
+              expect.soft(unexpectedDefects, `scene ${label} in ${variantName}`).toEqual([]);
             } catch (error) {
               expect.soft(error.message, `scene ${label} in ${variantName}`).toBeUndefined();
             }

@@ -5,7 +5,8 @@ import { setTimeout as delay } from "node:timers/promises";
 import { expect } from "@playwright/test";
 import i18next from "i18next";
 
-import { goOffline } from "../../test/e2e/support";
+import { findAccessibilityDefects, goOffline } from "../../test/e2e/support/browser";
+import { findLayoutDefects } from "../../test/e2e/support/layout";
 
 const I18N_DIRECTORY = path.resolve(__dirname, "../../src/i18n");
 // Long enough for a sheet or a tab transition to finish.
@@ -57,7 +58,10 @@ function trackRequests(page) {
 const failRequest = (route) =>
   route.fulfill({ status: 500, headers: { "Access-Control-Allow-Origin": "*" } });
 
-/** Renders `scene` in `state` ("content", "loading", "error" or "offline"). Returns a PNG buffer. */
+/**
+ * Renders `scene` in `state` ("content", "loading", "error" or "offline").
+ * Returns its PNG `image` and its layout and accessibility `defects`.
+ */
 export async function captureScene({ openApp, backend }, { scene, user, data, variant, state }) {
   const t = createTranslator(variant.language);
   const route =
@@ -67,6 +71,7 @@ export async function captureScene({ openApp, backend }, { scene, user, data, va
   const page = await openApp(route, {
     user,
     ...variant,
+    locale: `${variant.language}-IN`,
     height: variant.width < 360 ? 640 : 844,
     ...scene.options,
     async beforeLoad(newPage) {
@@ -89,7 +94,11 @@ export async function captureScene({ openApp, backend }, { scene, user, data, va
       await goOffline(page);
       await waitUntilIdle();
     }
-    return await page.screenshot();
+    const image = await page.screenshot();
+    const defects = await findLayoutDefects(page);
+    // Labels, roles and colours are the same in every language.
+    if (variant.language === "en") defects.push(...(await findAccessibilityDefects(page)));
+    return { image, defects };
   } finally {
     await page.context().close();
   }

@@ -2,7 +2,7 @@ const SHOTS_PER_SHEET = 5;
 
 /** Lays `shots` (`{ label, image }`) side by side. Returns the paths of the sheets it wrote. */
 export async function writeContactSheets(browser, shots, pathPrefix) {
-  const page = await browser.newPage({ viewport: { width: 2200, height: 900 } });
+  const page = await browser.newPage({ viewport: { width: 3000, height: 900 } });
   const paths = [];
   for (let start = 0; start < shots.length; start += SHOTS_PER_SHEET) {
     const figures = shots.slice(start, start + SHOTS_PER_SHEET).map(
@@ -13,7 +13,7 @@ export async function writeContactSheets(browser, shots, pathPrefix) {
         </figure>`,
     );
     await page.setContent(
-      `<main style="display: inline-flex; gap: 16px; padding: 16px; background: #cfd5de">
+      `<main style="display: inline-flex; flex-wrap: wrap; gap: 16px; padding: 16px; background: #cfd5de">
         ${figures.join("")}
       </main>`,
     );

@@ -1,18 +1,22 @@
-// Usage: npm run screenshots -- [area...] [--scene name] [--language ta] [--width 320] [--no-states]
+// Usage: npm run screenshots -- [area...] [--scene name] [--variant ta-320-x1.3] [--no-states]
 const { spawnSync } = require("node:child_process");
 const { parseArgs } = require("node:util");
 
-const DEFAULT_VARIANTS = [
-  { language: "en", width: 390 },
-  { language: "hi", width: 320 },
-];
+const DEFAULT_VARIANTS = ["en-390", "ta-320", "hi-320"];
+const VARIANT_PATTERN = /^(?<language>[a-z]{2})-(?<width>\d+)(-x(?<fontScale>[\d.]+))?$/;
+
+function parseVariant(name) {
+  const match = VARIANT_PATTERN.exec(name);
+  if (!match) throw new Error(`--variant "${name}" is not <language>-<width>[-x<font scale>]`);
+  const { language, width, fontScale = 1 } = match.groups;
+  return { name, language, width: Number(width), fontScale: Number(fontScale) };
+}
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     scene: { type: "string", multiple: true, default: [] },
-    language: { type: "string" },
-    width: { type: "string" },
+    variant: { type: "string", multiple: true, default: DEFAULT_VARIANTS },
     "no-states": { type: "boolean", default: false },
   },
 });
@@ -21,10 +25,7 @@ const options = {
   areas: positionals,
   sceneNames: values.scene,
   hasStates: !values["no-states"],
-  variants:
-    values.language || values.width
-      ? [{ language: values.language ?? "en", width: Number(values.width ?? 390) }]
-      : DEFAULT_VARIANTS,
+  variants: values.variant.map(parseVariant),
 };
 
 const { status } = spawnSync("npx", ["playwright", "test", "--config", __dirname], {

@@ -5,7 +5,8 @@ module.exports = {
   testDir: __dirname,
   testMatch: "captureAreas.js",
   outputDir: "../../test-results/screenshots",
-  timeout: 20 * 60_000,
+  workers: "100%",
+  timeout: 40 * 60_000,
   expect: { timeout: 15_000 },
   use: { ...baseConfig.use, actionTimeout: 15_000, screenshot: "off" },
 };

@@ -3,7 +3,10 @@
  * moving sheet that shifts the sheet's container and exposes its over-drag padding as a blank strip.
  */
 export default function resetSheetScroll(page) {
-  return page.getByRole("dialog").evaluate((dialog) => {
-    for (let element = dialog; element; element = element.parentElement) element.scrollTop = 0;
-  });
+  return page
+    .getByRole("dialog")
+    .last()
+    .evaluate((dialog) => {
+      for (let element = dialog; element; element = element.parentElement) element.scrollTop = 0;
+    });
 }

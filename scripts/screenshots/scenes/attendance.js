@@ -4,6 +4,8 @@ import { goOffline } from "../../../test/e2e/support/browser";
 export const isSeeded = false;
 
 const STATES = ["loading", "error", "offline"];
+// Seven days share the whole width of the screen, which at 320 gives each 45.
+const CALENDAR_DEFECT = "small target";
 const NAMES = [
   "Suresh Yadav",
   "Imran Ansari",
@@ -100,12 +102,14 @@ export default [
   },
   {
     name: "calendar-worker",
+    acceptedDefect: CALENDAR_DEFECT,
     login: ({ data }) => data.workers[0],
     route: ({ data }) => `/bookings/${data.bookings[0].id}/attendance`,
     states: STATES,
   },
   {
     name: "calendar-seeker",
+    acceptedDefect: CALENDAR_DEFECT,
     login: ({ data }) => data.seeker,
     route: ({ data }) => `/bookings/${data.bookings[1].id}/attendance`,
     options: { height: 1000 },

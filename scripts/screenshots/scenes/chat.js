@@ -51,7 +51,13 @@ async function sendWhileOffline({ page, t }) {
 }
 
 export default [
-  { name: "threads", login: getSeeker, route: "/seeker/chat", states: STATES },
+  {
+    name: "threads",
+    acceptedDefect: "truncated text",
+    login: getSeeker,
+    route: "/seeker/chat",
+    states: STATES,
+  },
   { name: "threads-empty", login: ({ backend }) => backend.createWorker(), route: "/worker/chat" },
   { name: "room", ...room, states: STATES },
   { name: "room-queued", ...room, steps: sendWhileOffline },
@@ -63,6 +69,7 @@ export default [
   },
   {
     name: "room-blocked",
+    acceptedDefect: "truncated text",
     login: getSeeker,
     route: ({ data }) => `/threads/${data.blockedThreadId}`,
   },

@@ -3,6 +3,8 @@ import { AGENT_PHONE, createHalfDayBooking } from "../../../test/e2e/support/con
 const WORKER_WITH_REWARDS_PHONE = "9000000011";
 const DESKTOP = { width: 1440, height: 900 };
 
+export const languages = ["en"];
+
 export async function setUp({ backend }) {
   const { seeker, worker, booking } = await createHalfDayBooking(backend);
   await seeker.post("/payments", { bookingId: booking.id, method: "cash", amount: 30_000 });

@@ -39,7 +39,13 @@ export default [
     steps: ({ page, t }) =>
       page.getByRole("button", { name: t("support.question.wrongDay") }).click(),
   },
-  { name: "tickets", login, route: "/support?tab=tickets", states: STATES },
+  {
+    name: "tickets",
+    acceptedDefect: "truncated text",
+    login,
+    route: "/support?tab=tickets",
+    states: STATES,
+  },
   { name: "no-tickets", login: "seeker", route: "/support?tab=tickets" },
   {
     name: "question-form",

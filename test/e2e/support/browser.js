@@ -15,6 +15,7 @@ export async function openPage(
     language = "en",
     width = 390,
     height = 844,
+    fontScale = 1,
     hasDevTools = false,
     beforeLoad,
     ...options
@@ -23,6 +24,7 @@ export async function openPage(
   const storage = {
     "sahul.dev.apiUrl": backend.url,
     "sahul.dev.hideTools": hasDevTools ? "" : "true",
+    "sahul.dev.fontScale": String(fontScale),
     preferences: JSON.stringify({ language }),
     ...(user && { "sahul.sessionToken": user.token, user: JSON.stringify(await user.get("/me")) }),
   };
@@ -69,15 +71,21 @@ export async function waitForCachedText(page, text) {
   await page.waitForFunction((value) => localStorage.getItem("queryCache")?.includes(value), text);
 }
 
-/** Fails on a WCAG 2.1 A or AA violation. */
-export async function expectAccessible(page) {
+/** Returns the `{ kind, text }` of each WCAG 2.1 A or AA violation on `page`. */
+export async function findAccessibilityDefects(page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
     // A keyboard rule for browsers; a phone scrolls by touch.
     .disableRules(["scrollable-region-focusable"])
     .analyze();
-  const findings = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => ({
+      kind: id,
+      text: `${html.slice(0, 200)}\n${failureSummary}`,
+    })),
   );
-  expect(findings).toEqual([]);
+}
+
+export async function expectAccessible(page) {
+  expect(await findAccessibilityDefects(page)).toEqual([]);
 }

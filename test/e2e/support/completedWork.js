@@ -17,3 +17,15 @@ export default async function completeWork(backend, seeker, workers, dayCount) {
   await seeker.put("/attendance", { marks });
   return bookings;
 }
+
+/** Resolves to a worker who has just completed 100 days with five stars. */
+export async function createSupervisor(backend) {
+  const seeker = await backend.createSeeker();
+  const worker = await backend.createWorker();
+  // In two bookings, with a new sign-in between them, because a session lasts 90 days.
+  const [booking] = await completeWork(backend, seeker, [worker], 50);
+  await seeker.post(`/bookings/${booking.id}/ratings`, { stars: 5 });
+  const renewedWorker = await backend.signIn(worker.phone);
+  await completeWork(backend, await backend.signIn(seeker.phone), [renewedWorker], 50);
+  return renewedWorker;
+}
