@@ -6,6 +6,7 @@ import QueryView from "@/components/QueryView";
 import Screen from "@/components/Screen";
 import { useWageOverview } from "@/features/payments";
 import { ReportForm } from "@/features/reports";
+import SkeletonForm from "@/components/SkeletonForm";
 
 export default function ReportsScreen() {
   const { t } = useTranslation();
@@ -14,7 +15,7 @@ export default function ReportsScreen() {
 
   return (
     <Screen title={t("payments.reports.title")} back>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonForm />}>
         {({ sites }) =>
           sites.length > 0 ? (
             <ReportForm sites={sites} initialSiteId={siteId} />

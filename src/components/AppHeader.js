@@ -45,7 +45,7 @@ export default function AppHeader({ title, subtitle, back, left, right }) {
               role="heading"
               aria-level={1}
               maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
-              numberOfLines={subtitle ? 1 : 2}
+              numberOfLines={2}
             >
               {title}
             </AppText>

@@ -9,6 +9,9 @@ export const LARGE_TEXT_MAX_SCALE = 1.1;
 const TAMIL_SCRIPT_PATTERN = /[\u0b80-\u0bff]/;
 const TAMIL_FONT_SIZE_RATIO = 0.9;
 
+// The space in "11 Jan", "39 m" or "7 slots", where a line must not break.
+const NUMBER_SPACE_PATTERN = /\b(\d{1,2}) (?=[^\s\d·×])/g;
+
 function getScriptStyle(text, fontSize) {
   if (typeof text !== "string" || !TAMIL_SCRIPT_PATTERN.test(text)) return null;
   const scaledSize = Math.round(fontSize * TAMIL_FONT_SIZE_RATIO);
@@ -16,7 +19,7 @@ function getScriptStyle(text, fontSize) {
 }
 
 /** `variant` is a key of `typography`; `color` is a key of `colors` or a value from the theme. */
-export default function AppText({ variant = "body", color, align, style, ...textProps }) {
+export default function AppText({ variant = "body", color, align, style, children, ...textProps }) {
   const { fontSize } = typography[variant];
   const isLarge = fontSize >= typography.title.fontSize;
 
@@ -26,13 +29,15 @@ export default function AppText({ variant = "body", color, align, style, ...text
       style={[
         styles.text,
         typography[variant],
-        getScriptStyle(textProps.children, fontSize),
+        getScriptStyle(children, fontSize),
         color && { color: colors[color] ?? color },
         align && { textAlign: align },
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === "string" ? children.replace(NUMBER_SPACE_PATTERN, "$1\u00a0") : children}
+    </Text>
   );
 }
 

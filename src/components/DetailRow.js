@@ -3,7 +3,9 @@ import { StyleSheet } from "react-native";
 import AppText from "./AppText";
 import Row from "./Row";
 
-/** A label and its value. The value moves to a line of its own when both do not fit. */
+const MAX_SHORT_VALUE_LENGTH = 20;
+
+/** A label and its value. When both do not fit, a long value wraps and a short one moves down. */
 export default function DetailRow({ label, value, total = false, color }) {
   return (
     <Row gap="md" wrap accessible>
@@ -18,7 +20,7 @@ export default function DetailRow({ label, value, total = false, color }) {
         variant={total ? "moneyLarge" : "bodyStrong"}
         color={color}
         align="right"
-        style={styles.value}
+        style={[styles.value, value.length > MAX_SHORT_VALUE_LENGTH && styles.longValue]}
       >
         {value}
       </AppText>
@@ -29,4 +31,5 @@ export default function DetailRow({ label, value, total = false, color }) {
 const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   value: { flexGrow: 1, flexShrink: 1 },
+  longValue: { flexBasis: "55%" },
 });

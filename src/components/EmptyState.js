@@ -1,13 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/assets/theme";
 
 import AppText from "./AppText";
 import Button from "./Button";
 import IconTile from "./IconTile";
-
-// Below this window height a full-size illustration pushes the action off the screen.
-const SHORT_WINDOW_HEIGHT = 700;
+import useIsShortWindow from "./useIsShortWindow";
 
 export default function EmptyState({
   icon = "file-tray",
@@ -22,7 +20,7 @@ export default function EmptyState({
   compact = false,
   children,
 }) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.state, !compact && styles.expanded]}>
       <IconTile

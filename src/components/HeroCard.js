@@ -3,14 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, heroGradient, radius, spacing } from "@/assets/theme";
 
-// White text is below 4.5:1 on the last colour, so that stop is confined to the far corner.
-const GRADIENT_STOPS = [0, 0.7, 1];
-
 export default function HeroCard({ style, children }) {
   return (
     <LinearGradient
       colors={heroGradient}
-      locations={GRADIENT_STOPS}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
       style={[styles.hero, style]}

@@ -6,7 +6,7 @@ import Divider from "./Divider";
 /** A card of rows with a divider between each pair. */
 export default function ListGroup({ children, ...cardProps }) {
   return (
-    <Card gap="sm" {...cardProps}>
+    <Card {...cardProps}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={child.key}>
           {index > 0 ? <Divider /> : null}

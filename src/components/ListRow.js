@@ -11,7 +11,11 @@ import Row from "./Row";
 import Touchable from "./Touchable";
 import useIsNarrowLayout from "./useIsNarrowLayout";
 
-/** `amount` holds the props of an Amount, which moves under the title in a narrow layout. */
+// A title with a word of 13 letters, or of 25 characters in all, needs this width beside an amount.
+const LONG_TITLE_PATTERN = /\S{13}|.{25}/;
+const LONG_TITLE_MIN_WIDTH = 360;
+
+/** `amount` holds the props of an Amount, which moves under the title when they do not both fit. */
 export default function ListRow({
   title,
   titleAccessory,
@@ -31,10 +35,16 @@ export default function ListRow({
   ...containerProps
 }) {
   const isNarrow = useIsNarrowLayout();
+  const isNarrowForLongTitle = useIsNarrowLayout(LONG_TITLE_MIN_WIDTH);
+  const isAmountStacked = LONG_TITLE_PATTERN.test(title) ? isNarrowForLongTitle : isNarrow;
   const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} style={[styles.row, style]} {...containerProps}>
+    <Container
+      onPress={onPress}
+      style={[styles.row, isNarrow && styles.narrowRow, style]}
+      {...containerProps}
+    >
       {left}
       {icon || skill ? (
         <IconTile icon={icon} skill={skill} tone={destructive ? "red" : tone} />
@@ -48,14 +58,14 @@ export default function ListRow({
         </Row>
         {subtitle ? <AppText variant="meta">{subtitle}</AppText> : null}
         {children}
-        {amount && isNarrow ? <Amount {...amount} align="flex-start" /> : null}
+        {amount && isAmountStacked ? <Amount {...amount} inline /> : null}
       </Column>
       {value ? (
         <AppText color="muted" align="right" style={styles.value}>
           {value}
         </AppText>
       ) : null}
-      {amount && !isNarrow ? <Amount {...amount} /> : null}
+      {amount && !isAmountStacked ? <Amount {...amount} /> : null}
       {right}
       {chevron ? <Icon name="chevron-forward" color="muted" /> : null}
     </Container>
@@ -69,6 +79,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
+  narrowRow: { gap: spacing.sm },
   title: { flexShrink: 1 },
   value: { maxWidth: "40%" },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radius, shadows, sizes, spacing } from "@/assets/theme";
 
-import AppText from "./AppText";
+import AppText, { LARGE_TEXT_MAX_SCALE } from "./AppText";
 import FieldFrame from "./FieldFrame";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -33,7 +33,13 @@ export default function SegmentedControl({
             >
               <View style={[styles.segment, isSelected && styles.selected]}>
                 {option.icon ? <Icon name={option.icon} size={17} color={color} /> : null}
-                <AppText variant="label" color={color} align="center" style={styles.label}>
+                <AppText
+                  variant="label"
+                  color={color}
+                  align="center"
+                  maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+                  style={styles.label}
+                >
                   {option.count ? `${option.label} ${option.count}` : option.label}
                 </AppText>
               </View>
@@ -54,7 +60,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: colors.divider,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: "row",

@@ -9,7 +9,7 @@ import PickerField from "./PickerField";
 import Sheet from "./Sheet";
 
 // Leaves the rest of a header to its title.
-const COMPACT_WIDTH_RATIO = 0.45;
+const COMPACT_WIDTH_RATIO = 0.52;
 
 /** Opens `options` in a sheet. `compact` shows a chip, for a header; `label` then only titles the sheet. */
 export default function SelectField({

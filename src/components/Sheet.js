@@ -96,7 +96,7 @@ function PresentedSheet({ onClose, title, subtitle, left, footer, children }) {
           {...getScreenReaderProps(topSheetId !== sheetId)}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: footerHeight + spacing.xs }]}>
+            <View style={[styles.content, { paddingBottom: footerHeight + spacing.md }]}>
               <Row gap="md">
                 {left}
                 <Column fill>
@@ -115,6 +115,7 @@ function PresentedSheet({ onClose, title, subtitle, left, footer, children }) {
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
               styles.footer,
+              footer && styles.footerDivider,
               { marginTop: -footerHeight, paddingBottom: insets.bottom + spacing.md },
             ]}
           >
@@ -151,7 +152,7 @@ const styles = StyleSheet.create({
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
     backgroundColor: colors.surface,
   },
+  footerDivider: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
 });

@@ -1,11 +1,9 @@
 import { Children, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View, useWindowDimensions } from "react-native";
 
 import { spacing } from "@/assets/theme";
 
-// Words in these languages are much wider than in English or Hindi.
-const WORD_WIDTH_RATIOS = { ta: 1.35, kn: 1.25, te: 1.2 };
+import useTextScale from "./useTextScale";
 
 /**
  * Lays out equal tiles in `columns` columns, or in two when a tile would be narrower than
@@ -14,17 +12,16 @@ const WORD_WIDTH_RATIOS = { ta: 1.35, kn: 1.25, te: 1.2 };
  */
 export default function TileGrid({
   columns = 3,
-  minTileWidth = 84,
+  minTileWidth = 66,
   gap = "sm",
   style,
   children,
   ...viewProps
 }) {
-  const { i18n } = useTranslation();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
   const [width, setWidth] = useState(windowWidth - 2 * spacing.gutter);
   const tileWidth = (width - spacing[gap] * (columns - 1)) / columns;
-  const requiredWidth = minTileWidth * fontScale * (WORD_WIDTH_RATIOS[i18n.language] ?? 1);
+  const requiredWidth = minTileWidth * useTextScale();
   const columnCount = tileWidth >= requiredWidth ? columns : Math.min(columns, 2);
   // Just over 1 / (columnCount + 1) of a row, so that exactly `columnCount` tiles fit and then grow.
   const flexBasis = `${100 / (columnCount + 1) + 0.1}%`;

@@ -1,15 +1,19 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { tones } from "@/assets/theme";
+import { colors, radius, tones } from "@/assets/theme";
 
 import Icon from "./Icon";
 
-export default function VerifiedMark({ size = 17 }) {
+export default function VerifiedMark({ style }) {
   const { t } = useTranslation();
   return (
-    <View accessible role="img" aria-label={t("common.verified")}>
-      <Icon name="checkmark-circle" size={size} color={tones.green.solid} />
+    <View accessible role="img" aria-label={t("common.verified")} style={[styles.mark, style]}>
+      <Icon name="checkmark-circle" size={20} color={tones.green.solid} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { borderRadius: radius.pill, backgroundColor: colors.surface },
+});

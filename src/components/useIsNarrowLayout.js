@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 const MIN_SCALED_WIDTH = 290;
 
 /** True when the window is too narrow, at the user's font scale, for three columns of text. */
-export default function useIsNarrowLayout() {
+export default function useIsNarrowLayout(minScaledWidth = MIN_SCALED_WIDTH) {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_SCALED_WIDTH;
+  return width / fontScale < minScaledWidth;
 }

@@ -1,4 +1,4 @@
-import { colors, tones } from "@/assets/theme";
+import { colors, heroGradient, tones } from "@/assets/theme";
 
 const MIN_CONTRAST_RATIO = 4.5;
 
@@ -28,3 +28,7 @@ test.each(["text", "body", "muted", "placeholder", "primaryText", "success", "wa
     );
   },
 );
+
+test.each([...heroGradient, colors.heroCircle])("white is readable on the hero's %s", (color) => {
+  expect(getContrastRatio(colors.white, color)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+});

@@ -10,3 +10,11 @@ test.each([
   render(<AppText variant={variant}>{text}</AppText>);
   expect(screen.getByText(text)).toHaveStyle({ fontSize: expectedFontSize });
 });
+
+test.each([
+  ["a day and its month", "from 11 Jan", "from 11\u00a0Jan"],
+  ["a distance and its unit", "7:49 · 39 மீ", "7:49 · 39\u00a0மீ"],
+])("a line cannot break between %s", (_name, text, expectedText) => {
+  render(<AppText>{text}</AppText>);
+  expect(screen.getByText(text).props.children).toBe(expectedText);
+});

@@ -55,7 +55,7 @@ test("a failed payment stays due, and the next one gives both sides a receipt", 
   expect(pdf.content.subarray(0, 5).toString()).toBe("%PDF-");
 
   const workerPage = await openApp("/earnings", { user: worker });
-  await workerPage.getByRole("tab", { name: "Received" }).click();
+  await workerPage.getByRole("tab", { name: "History" }).click();
   await getButton(workerPage, /Patil Builders.*Paid/).click();
   await expect(findText(workerPage, RECEIPT_NUMBER)).toBeVisible();
   await expectAccessible(workerPage);
@@ -119,7 +119,7 @@ test("a week's wages for a site take five taps from the dashboard", async ({
   await getButton(page, "Done").click();
   await expect(page.getByRole("tab", { name: "Pending 3" })).toBeVisible();
 
-  await page.getByRole("tab", { name: "Paid" }).click();
+  await page.getByRole("tab", { name: "History" }).click();
   await getButton(page, "Reports").click();
   await expect(getButton(page, "Wage register: Share Excel file")).toBeVisible();
   await expectAccessible(page);

@@ -6,10 +6,12 @@ import Button from "@/components/Button";
 import Screen from "@/components/Screen";
 import { BrandHero, LanguagePicker } from "@/features/auth";
 import usePreference from "@/hooks/usePreference";
+import useIsShortWindow from "@/components/useIsShortWindow";
 
 export default function LanguageScreen() {
   const { t, i18n } = useTranslation();
   const [, setLanguage] = usePreference("language");
+  const isShortWindow = useIsShortWindow();
 
   function confirmLanguage() {
     setLanguage(i18n.language);
@@ -21,7 +23,7 @@ export default function LanguageScreen() {
       header={null}
       footer={<Button label={t("common.continue")} onPress={confirmLanguage} />}
     >
-      <BrandHero />
+      <BrandHero inline={isShortWindow} />
       <AppText variant="title" role="heading">
         {t("auth.chooseLanguage")}
       </AppText>

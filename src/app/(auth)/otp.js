@@ -11,11 +11,13 @@ import Screen from "@/components/Screen";
 import TextLink from "@/components/TextLink";
 import { OTP_LENGTH, OtpInput, useCountdown, useRequestOtp, useVerifyOtp } from "@/features/auth";
 import { formatPhone } from "@/utils/phone";
+import useIsNarrowLayout from "@/components/useIsNarrowLayout";
 
 const RESEND_WAIT_SECONDS = 30;
 
 export default function OtpScreen() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { phone } = useLocalSearchParams();
   const [code, setCode] = useState("");
   const [refusal, setRefusal] = useState(null);
@@ -63,7 +65,7 @@ export default function OtpScreen() {
     >
       <Card>
         <ListRow
-          icon="chatbox-ellipses"
+          icon={isNarrow ? null : "chatbox-ellipses"}
           title={formatPhone(phone)}
           subtitle={t("auth.codeSent")}
           right={

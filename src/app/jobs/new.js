@@ -12,6 +12,7 @@ import {
   usePostJob,
 } from "@/features/jobs";
 import { SiteSelectField, useSites } from "@/features/sites";
+import SkeletonForm from "@/components/SkeletonForm";
 
 function PostJobForm({ defaultValues }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ function PostJobLoader({ query, getValues }) {
     <PostJobForm defaultValues={getValues(query.data)} />
   ) : (
     <Screen back title={t("jobs.form.postTitle")}>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import ListenButton from "@/components/ListenButton";
 import QueryView from "@/components/QueryView";
 import Screen from "@/components/Screen";
-import SkeletonList from "@/components/SkeletonList";
 import {
+  PaymentSkeleton,
   PaySheet,
   PaymentActions,
   PaymentDetails,
@@ -30,7 +30,7 @@ export default function PaymentScreen() {
       onRefresh={query.refetch}
       footer={payment && <PaymentActions payment={payment} onPayAgain={() => setIsPaying(true)} />}
     >
-      <QueryView query={query} skeleton={<SkeletonList count={2} />}>
+      <QueryView query={query} skeleton={<PaymentSkeleton />}>
         {() => (
           <>
             <PaymentDetails payment={payment} />

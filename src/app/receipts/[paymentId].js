@@ -6,8 +6,7 @@ import ButtonRow from "@/components/ButtonRow";
 import ListenButton from "@/components/ListenButton";
 import QueryView from "@/components/QueryView";
 import Screen from "@/components/Screen";
-import SkeletonList from "@/components/SkeletonList";
-import { openPaymentHelp } from "@/features/payments";
+import { PaymentSkeleton, openPaymentHelp } from "@/features/payments";
 import { ReceiptCard, useReceipt, useShareReceipt } from "@/features/receipts";
 import { formatLongDate } from "@/utils/dates";
 import { formatMoney } from "@/utils/money";
@@ -55,7 +54,7 @@ export default function ReceiptScreen() {
         )
       }
     >
-      <QueryView query={query} skeleton={<SkeletonList count={2} />}>
+      <QueryView query={query} skeleton={<PaymentSkeleton />}>
         {() => <ReceiptCard receipt={receipt} />}
       </QueryView>
     </Screen>

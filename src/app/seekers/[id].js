@@ -8,6 +8,7 @@ import SectionHeader from "@/components/SectionHeader";
 import { FollowButton, SeekerSummary, useSeeker } from "@/features/directory";
 import { SeekerJobList } from "@/features/jobs";
 import { RatingSummary } from "@/features/ratings";
+import SkeletonDetail from "@/components/SkeletonDetail";
 
 export default function SeekerProfileScreen() {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export default function SeekerProfileScreen() {
       footer={query.data?.canFollow && <FollowButton seekerId={id} size="large" />}
       onRefresh={() => invalidateTopics(["seekers", "jobs", "ratings"])}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonDetail />}>
         {(seeker) => (
           <>
             <SeekerSummary seeker={seeker} />

@@ -35,9 +35,9 @@ export default function SettingsScreen() {
       </ListGroup>
       <ListGroup>
         {role === "worker" ? (
-          <LinkRow icon="wallet" tone="green" title={t("settings.wallet")} path="/wallet" />
+          <LinkRow icon="gift" tone="green" title={t("settings.wallet")} path="/wallet" />
         ) : null}
-        <LinkRow icon="rocket" tone="violet" title={t("settings.store")} path="/store" />
+        <LinkRow icon="flash" tone="amber" title={t("settings.store")} path="/store" />
       </ListGroup>
       <ListGroup>
         <LinkRow

@@ -24,7 +24,9 @@ export default function SitesScreen() {
         query={query}
         items={query.data ?? []}
         renderItem={({ item }) => <SiteCard site={item} />}
-        empty={<EmptyState icon="business" title={t("sites.empty")} />}
+        empty={
+          <EmptyState icon="business" title={t("sites.empty")} message={t("sites.emptyMessage")} />
+        }
       />
     </Screen>
   );

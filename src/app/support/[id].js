@@ -11,6 +11,7 @@ import {
   useTicket,
   useTicketReply,
 } from "@/features/support";
+import { MessagesSkeleton } from "@/features/chat";
 
 export default function TicketScreen() {
   const { t } = useTranslation();
@@ -33,7 +34,9 @@ export default function TicketScreen() {
       scroll={!ticket}
       footer={ticket && <Composer {...composerProps} />}
     >
-      <QueryView query={query}>{() => <TicketConversation ticket={ticket} />}</QueryView>
+      <QueryView query={query} skeleton={<MessagesSkeleton />}>
+        {() => <TicketConversation ticket={ticket} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ import SectionHeader from "@/components/SectionHeader";
 import { HistoryCard, useWorker, useWorkerHistory, WorkerSummary } from "@/features/directory";
 import { InviteSheet } from "@/features/jobs";
 import { RatingSummary } from "@/features/ratings";
+import SkeletonDetail from "@/components/SkeletonDetail";
 
 export default function WorkerProfileScreen() {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export default function WorkerProfileScreen() {
     >
       <PagedList
         query={worker ? historyQuery : workerQuery}
+        skeleton={worker ? undefined : <SkeletonDetail />}
         onRefresh={() => invalidateTopics(["workers", "ratings"])}
         header={
           worker && (

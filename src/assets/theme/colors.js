@@ -22,12 +22,13 @@ export const colors = {
   offline: "#1F2937",
   skeleton: "#E2E6EC",
   scrim: "rgba(17, 24, 39, 0.5)",
-  heroCircle: "rgba(255, 255, 255, 0.1)",
+  heroCircle: "#CE4920",
   heroTile: "rgba(255, 255, 255, 0.22)",
   transparent: "transparent",
 };
 
-export const heroGradient = ["#BF360C", "#D23C0A", "#F4511E"];
+/** White text has a contrast ratio of at least 4.5 on every stop and on `heroCircle`. */
+export const heroGradient = ["#B3320A", "#C4380B", "#D63E0B"];
 
 /** `text` on `fill`, and white on `solid`, have a contrast ratio of at least 4.5. */
 export const tones = {

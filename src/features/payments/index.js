@@ -17,3 +17,4 @@ export { useBookingWages, useEarnings, useLedger, useWageOverview } from "./hook
 export { describeWork, explainPayment, getCounterpartName } from "./lib/descriptions";
 export { openPaymentHelp } from "./lib/navigation";
 export { getPaymentStatus } from "./lib/paymentStatus";
+export { default as PaymentSkeleton } from "./components/PaymentSkeleton";

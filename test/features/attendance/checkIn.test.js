@@ -125,7 +125,7 @@ test.each([
 test("an unconfirmed site position replaces the button with the reason", async () => {
   await renderBooking({ bookingFields: { isSitePositionConfirmed: false } });
 
-  expect(await screen.findByText(/has not set the site's position/)).toBeOnTheScreen();
+  expect(await screen.findByText(/has not set the site's location/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Check in at site" })).toBeNull();
 });
 

@@ -22,6 +22,7 @@ function renderForm(route) {
     user: buildSeeker(),
     routes: {
       "GET /pin-codes/411001": { ...PLACE, lat: 18.5, lng: 73.8 },
+      "GET /pin-codes/nearest": { ...PLACE, pinCode: "411038", ...FIX },
       "GET /sites/s1": SITE,
       // A request that stays in flight keeps the form on screen.
       "POST /sites": () => new Promise(() => {}),
@@ -56,6 +57,26 @@ test("a GPS fix survives a later change of PIN code", async () => {
   fireEvent.changeText(screen.getByLabelText("PIN code"), "411014");
 
   expect(await saveAndGetBody(api, "POST /sites")).toMatchObject({ lat: FIX.lat, lng: FIX.lng });
+});
+
+test("a GPS fix replaces a new site's default PIN code with the nearest one", async () => {
+  const { services } = await renderForm("/sites/new");
+  services.location.getCurrentFix.mockResolvedValue(FIX);
+
+  await pressAtSite();
+
+  expect(await screen.findByDisplayValue("411038")).toBeOnTheScreen();
+});
+
+test("a GPS fix keeps a PIN code that was typed", async () => {
+  const { api, services } = await renderForm("/sites/new");
+  services.location.getCurrentFix.mockResolvedValue(FIX);
+  fireEvent.changeText(await screen.findByLabelText("PIN code"), "411014");
+
+  await pressAtSite();
+  await screen.findByText(/^Location set/);
+
+  expect(await saveAndGetBody(api, "POST /sites")).toMatchObject({ pinCode: "411014" });
 });
 
 test("a saved pin lapses when the PIN code changes", async () => {

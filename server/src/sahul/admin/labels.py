@@ -8,7 +8,7 @@ _LABELS = {
     "id_photo_viewed": "ID photo viewed",
     "id_rejected": "ID rejected",
     "name_mismatch": "Name does not match",
-    "seeker": "Employer",
+    "seeker": "Builder",
     "unmasked_aadhaar": "Aadhaar is not masked",
     "unreadable": "Photo is unreadable",
     "upi": "UPI",

@@ -6,6 +6,7 @@ import QueryView from "@/components/QueryView";
 import Screen from "@/components/Screen";
 import { getEditValues, JobForm, useJob, useJobForm, useUpdateJob } from "@/features/jobs";
 import { SiteSelectField } from "@/features/sites";
+import SkeletonForm from "@/components/SkeletonForm";
 
 function EditJobForm({ job }) {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export default function EditJobScreen() {
   if (!job) {
     return (
       <Screen back title={t("jobs.manage.action.edit")}>
-        <QueryView query={query} />
+        <QueryView query={query} skeleton={<SkeletonForm />} />
       </Screen>
     );
   }

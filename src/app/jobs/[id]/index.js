@@ -14,6 +14,7 @@ import {
   ShareJobButton,
   useJob,
 } from "@/features/jobs";
+import SkeletonDetail from "@/components/SkeletonDetail";
 
 function JobFooter({ job }) {
   const { t } = useTranslation();
@@ -43,7 +44,7 @@ export default function JobDetailScreen() {
       footer={job ? <JobFooter job={job} /> : null}
       onRefresh={query.refetch}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<SkeletonDetail />}>
         {() => (
           <>
             {job.workerView ? <WorkerJobNotices job={job} /> : null}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import QueryView from "@/components/QueryView";
 import Screen from "@/components/Screen";
 import { SiteFormScreen, useSite } from "@/features/sites";
+import SkeletonForm from "@/components/SkeletonForm";
 
 export default function EditSiteScreen() {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export default function EditSiteScreen() {
     />
   ) : (
     <Screen title={t("sites.edit")} back>
-      <QueryView query={query} />
+      <QueryView query={query} skeleton={<SkeletonForm />} />
     </Screen>
   );
 }

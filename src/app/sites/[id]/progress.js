@@ -8,6 +8,7 @@ import PagedList from "@/components/PagedList";
 import PersonRow from "@/components/PersonRow";
 import Screen from "@/components/Screen";
 import { PostProgressButton, ProgressEntry, ProgressHero, useSiteProgress } from "@/features/sites";
+import SkeletonList from "@/components/SkeletonList";
 
 function ProgressHeader({ site }) {
   return (
@@ -42,6 +43,7 @@ export default function SiteProgressScreen() {
       <PagedList
         query={updatesQuery}
         header={site && <ProgressHeader site={site} />}
+        skeleton={<SkeletonList variant="row" count={3} hero={!site} />}
         onRefresh={() => invalidateTopics(["sites"])}
         renderItem={({ item, index }) => (
           <ProgressEntry
@@ -54,7 +56,7 @@ export default function SiteProgressScreen() {
           <EmptyState
             icon="trending-up"
             title={t("sites.progress.empty")}
-            message={site?.canPost ? t("sites.progress.audience") : undefined}
+            message={site?.canPost ? t("sites.progress.emptyMessage") : undefined}
           />
         }
       />

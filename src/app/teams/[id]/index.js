@@ -19,7 +19,7 @@ export default function TeamScreen() {
 
   return (
     <Screen
-      title={team?.name ?? t("teams.title")}
+      title={team?.name ?? t("bookings.team")}
       subtitle={
         team && `${team.siteName} · ${t("common.workerCount", { count: team.memberCount })}`
       }
@@ -46,7 +46,14 @@ export default function TeamScreen() {
             <MemberRow member={item} onPress={() => setOpenMember(item)} />
           </Card>
         )}
-        empty={<EmptyState icon="people" tone="violet" title={t("teams.noMembers")} />}
+        empty={
+          <EmptyState
+            icon="people"
+            tone="violet"
+            title={t("teams.noMembers")}
+            message={t("teams.noMembersMessage")}
+          />
+        }
       />
       {openMember ? (
         <MemberSheet team={team} member={openMember} onClose={() => setOpenMember(null)} />

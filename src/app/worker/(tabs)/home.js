@@ -15,6 +15,7 @@ import { NotificationBell, PushPermissionPrompt } from "@/features/notifications
 import { VerificationBanner } from "@/features/profile";
 import { RatingPrompt } from "@/features/ratings";
 import useMe from "@/hooks/useMe";
+import useIsCompactHeader from "@/components/useIsCompactHeader";
 
 const HOME_TOPICS = ["me", "jobs", "bookings", "notifications", "ratings"];
 
@@ -22,14 +23,15 @@ export default function WorkerHomeScreen() {
   const { t } = useTranslation();
   const { name, workerProfile } = useMe();
   const [filters, updateFilters] = useSearchFilters();
+  const isCompact = useIsCompactHeader();
 
   return (
     <Screen
       title={t("jobs.home.greeting", { name: name.split(" ")[0] })}
       subtitle={
-        <Row wrap>
-          <LevelBadge level={workerProfile.level} />
-          <RatingLabel rating={workerProfile.mRating} suffix="+M" />
+        <Row wrap gap={isCompact ? "xs" : "sm"}>
+          <LevelBadge level={workerProfile.level} compact={isCompact} />
+          <RatingLabel rating={workerProfile.mRating} suffix={isCompact ? null : "+M"} />
         </Row>
       }
       left={

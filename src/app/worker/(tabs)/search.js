@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Screen from "@/components/Screen";
 import SegmentedControl from "@/components/SegmentedControl";
-import useIsNarrowLayout from "@/components/useIsNarrowLayout";
+import useIsCompactHeader from "@/components/useIsCompactHeader";
 import {
   FilterChips,
   FilterSheet,
@@ -17,18 +17,18 @@ export default function JobSearchScreen() {
   const [filters, updateFilters] = useSearchFilters();
   const [view, setView] = useState("list");
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isNarrow = useIsNarrowLayout();
+  const isCompact = useIsCompactHeader();
   const Results = view === "list" ? JobFeedList : JobFeedMap;
 
   return (
     <Screen
-      title={t("jobs.search.title")}
+      title={isCompact ? t("profile.tabs.search") : t("jobs.search.title")}
       scroll={false}
       right={
         <SegmentedControl
           options={[
-            { value: "list", label: t("jobs.search.list"), icon: isNarrow ? null : "list" },
-            { value: "map", label: t("jobs.search.map"), icon: isNarrow ? null : "map-outline" },
+            { value: "list", label: t("jobs.search.list"), icon: isCompact ? null : "list" },
+            { value: "map", label: t("jobs.search.map"), icon: isCompact ? null : "map-outline" },
           ]}
           value={view}
           onChange={setView}

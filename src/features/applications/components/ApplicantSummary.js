@@ -13,7 +13,7 @@ function ApplicantBadges({ applicant }) {
   const { t } = useTranslation();
   const { isSkillMatch, skill, isPriority, level, workedForYouCount: count } = applicant;
   const badges = [
-    !isSkillMatch && <Badge key="skill" icon="hammer" label={t(`common.skill.${skill}`)} />,
+    !isSkillMatch && <Badge key="skill" skill={skill} label={t(`common.skill.${skill}`)} />,
     isPriority && (
       <Badge key="priority" icon="flash" tone="amber" label={t("applications.priority")} />
     ),

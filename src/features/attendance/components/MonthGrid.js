@@ -47,7 +47,7 @@ export default function MonthGrid({ month, booking, days, selectedDate, onSelect
     if (getMonth(date) !== month) return <View key={date} style={styles.cell} />;
     const isBooked = booking.startDate <= date && date <= booking.endDate;
     return (
-      <View key={date} style={styles.cell}>
+      <View key={date} style={[styles.cell, isBooked && styles.workDay]}>
         <View style={[styles.tile, isBooked && styles.booked]}>
           <AppText variant={isBooked ? "metaStrong" : "meta"}>
             {formatDatePattern(date, "D")}

@@ -61,7 +61,7 @@ export default function RosterList({
           <Notice
             icon="location"
             message={t("attendance.siteUnconfirmed", { site: unconfirmedSite.name })}
-            actionLabel={t("attendance.setSitePosition")}
+            actionLabel={t("sites.position.set")}
             onAction={() => router.push(`/sites/${unconfirmedSite.id}/edit`)}
           />
         ) : null

@@ -10,15 +10,18 @@ import AppText from "@/components/AppText";
 import Column from "@/components/Column";
 import HeroCard from "@/components/HeroCard";
 
-/** The logo, name and tagline, drawn under the status bar. `right` sits opposite the logo. */
-export default function BrandHero({ right, compact = false }) {
+/**
+ * The logo, name and tagline, drawn under the status bar. `right` sits opposite the logo.
+ * `inline` puts the name beside the logo.
+ */
+export default function BrandHero({ right, compact = false, inline = false }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const paddingTop = insets.top + (compact ? spacing.lg : 2 * spacing.xl);
+  const paddingTop = insets.top + (compact || inline ? spacing.lg : 2 * spacing.xl);
 
   return (
-    <HeroCard style={[styles.hero, { paddingTop }]}>
+    <HeroCard style={[styles.hero, inline && styles.inlineHero, { paddingTop }]}>
       {isFocused ? <StatusBar style="light" /> : null}
       <View style={styles.topRow}>
         <View style={styles.logo}>
@@ -26,7 +29,7 @@ export default function BrandHero({ right, compact = false }) {
         </View>
         {right}
       </View>
-      <Column>
+      <Column fill={inline}>
         <AppText variant="display" color="white">
           {t("auth.appName")}
         </AppText>
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
+  inlineHero: { flexDirection: "row", alignItems: "center", gap: spacing.lg, padding: spacing.lg },
   topRow: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between" },
   logo: { padding: spacing.sm, borderRadius: radius.hero, backgroundColor: colors.white },
 });

@@ -31,7 +31,7 @@ export default function BookingLinks({ booking, isSeeker }) {
           icon="people"
           tone="violet"
           title={booking.teamName}
-          subtitle={booking.isTeamLead ? t("attendance.teamLead") : t("bookings.team")}
+          subtitle={booking.isTeamLead ? t("teams.lead") : t("bookings.team")}
           onPress={isSeeker ? () => router.push(`/teams/${booking.teamId}`) : undefined}
         />
       ) : null}

@@ -52,7 +52,7 @@ export default function BookingScreen({ booking, children }) {
     <Screen
       back
       title={t("bookings.title")}
-      right={<ListenButton compact text={buildSpokenSummary(booking, t)} />}
+      right={<ListenButton text={buildSpokenSummary(booking, t)} />}
       footer={<ContactButtons booking={booking} />}
       onRefresh={() => invalidateTopics(["bookings"])}
     >

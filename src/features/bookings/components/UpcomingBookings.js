@@ -25,7 +25,7 @@ function UpcomingCard({ booking, style }) {
       <Row gap="md">
         <DateTile date={booking.startDate} tone="blue" />
         <Column fill>
-          <AppText variant="cardTitle" numberOfLines={1}>
+          <AppText variant="cardTitle" numberOfLines={2}>
             {booking.siteName}
           </AppText>
           <AppText variant="meta">{`${t("common.dayCount", { count: dayCount })} · ${wages}`}</AppText>

@@ -31,7 +31,7 @@ export default function ReportSheet({ visible, thread, onClose }) {
         name="reason"
         label={t("chat.report.question")}
         options={options}
-        rules={{ required: t("common.required") }}
+        rules={{ required: t("common.choiceRequired") }}
       />
       <FormTextField control={control} name="note" label={t("chat.report.note")} multiline />
     </Sheet>

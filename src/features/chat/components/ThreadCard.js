@@ -27,19 +27,15 @@ export default function ThreadCard({ thread, onPress }) {
   return (
     <Card onPress={onPress} aria-label={[nameLabel, work, preview, time].join(", ")}>
       <Row gap="md">
-        <Avatar name={peer.name} size={52} />
+        <Avatar name={peer.name} size={48} />
         <Column fill>
-          <Row>
-            <AppText variant="cardTitle" numberOfLines={1} style={styles.fill}>
-              {peer.name}
-            </AppText>
+          <Row wrap justify="space-between">
+            <AppText variant="cardTitle">{peer.name}</AppText>
             <AppText variant="caption" color={isUnread ? "primaryText" : "muted"}>
               {time}
             </AppText>
           </Row>
-          <AppText variant="meta" numberOfLines={1}>
-            {work}
-          </AppText>
+          <AppText variant="meta">{work}</AppText>
           <Row gap="xs">
             {senderId === peer.id ? null : (
               <Icon

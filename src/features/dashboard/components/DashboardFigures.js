@@ -15,7 +15,7 @@ export default function DashboardFigures({ dashboard }) {
       : "/seeker/jobs";
 
   return (
-    <TileGrid minTileWidth={72}>
+    <TileGrid>
       <HeadcountTile
         headcount={dashboard.headcount}
         onPress={() => router.navigate("/seeker/attendance")}

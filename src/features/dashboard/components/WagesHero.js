@@ -9,6 +9,8 @@ import IconTile from "@/components/IconTile";
 import Notice from "@/components/Notice";
 import Row from "@/components/Row";
 import { formatMoney } from "@/utils/money";
+import { StyleSheet } from "react-native";
+import { spacing } from "@/assets/theme";
 
 function openPayments() {
   router.navigate("/seeker/payments");
@@ -19,12 +21,12 @@ export default function WagesHero({ wages }) {
   const isDue = wages.amountDue > 0;
   const details = [
     t("common.workerCount", { count: wages.workerCount }),
-    wages.overdueCount > 0 && t("dashboard.overdue", { total: wages.overdueCount }),
+    wages.overdueCount > 0 && t("payments.overdueCount", { total: wages.overdueCount }),
   ];
 
   return (
     <>
-      <HeroCard>
+      <HeroCard style={styles.hero}>
         <Row wrap justify="space-between">
           <Column>
             <AppText variant="metaStrong" color="white">
@@ -33,9 +35,6 @@ export default function WagesHero({ wages }) {
             <AppText variant="moneyLarge" color="white">
               {formatMoney(wages.amountDue)}
             </AppText>
-            <AppText variant="label" color="white">
-              {isDue ? details.filter(Boolean).join(" · ") : t("dashboard.nothingDue")}
-            </AppText>
           </Column>
           {isDue ? (
             <Button variant="inverse" label={t("dashboard.pay")} onPress={openPayments} />
@@ -43,6 +42,9 @@ export default function WagesHero({ wages }) {
             <IconTile icon="checkmark-done" tone="hero" />
           )}
         </Row>
+        <AppText variant="label" color="white">
+          {isDue ? details.filter(Boolean).join(" · ") : t("dashboard.nothingDue")}
+        </AppText>
       </HeroCard>
       {wages.pendingCount > 0 ? (
         <Notice
@@ -59,3 +61,7 @@ export default function WagesHero({ wages }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xxs },
+});

@@ -7,16 +7,13 @@ import EmptyState from "@/components/EmptyState";
 import MetaItem from "@/components/MetaItem";
 import PagedList from "@/components/PagedList";
 import SectionHeader from "@/components/SectionHeader";
-import { formatDistance } from "@/utils/distance";
 
 import { useNearbyWorkers } from "../hooks/directoryQueries";
 import { RADII_KM } from "../lib/filters";
 import WorkerBadges from "./WorkerBadges";
 import WorkerFilterBar from "./WorkerFilterBar";
 import WorkerRow from "./WorkerRow";
-
-// Positions are PIN points, so a shorter distance would only look exact.
-const MIN_SHOWN_DISTANCE_KM = 1;
+import { formatWorkerDistance } from "@/features/jobs";
 
 export default function NearbyWorkerList({ filters, onFiltersChange }) {
   const { t } = useTranslation();
@@ -27,17 +24,14 @@ export default function NearbyWorkerList({ filters, onFiltersChange }) {
   );
 
   function renderWorker({ item: worker, index }) {
-    const distance =
-      worker.distanceKm < MIN_SHOWN_DISTANCE_KM
-        ? t("directory.nearby")
-        : formatDistance(worker.distanceKm);
+    const distance = formatWorkerDistance(t, worker.distanceKm);
     return (
       <Column gap="md">
         {index === firstOtherSkillIndex ? (
           <SectionHeader title={t("applications.otherSkills")} />
         ) : null}
         <Card gap="sm" onPress={() => router.push(`/workers/${worker.id}`)}>
-          <WorkerRow worker={worker} detail={<MetaItem icon="location" label={distance} />} />
+          <WorkerRow worker={worker} detail={<MetaItem icon="navigate" label={distance} />} />
           <WorkerBadges worker={worker} />
         </Card>
       </Column>

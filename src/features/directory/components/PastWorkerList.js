@@ -20,7 +20,7 @@ export default function PastWorkerList() {
     <PagedList
       query={query}
       renderItem={({ item: worker }) => (
-        <Card gap="sm">
+        <Card>
           <WorkerRow
             worker={worker}
             detail={

@@ -27,6 +27,7 @@ export default function RehireButton({ worker }) {
   const dates = formatDateRange(job.startDate, job.endDate);
   return (
     <Button
+      variant="tonal"
       size="small"
       icon={isInvited ? "checkmark" : "paper-plane"}
       label={isInvited ? t("directory.invited") : t("directory.rehireFor", { dates })}

@@ -14,6 +14,7 @@ import { useSites } from "@/features/sites";
 import useMe from "@/hooks/useMe";
 
 import { DEFAULT_FILTERS, MIN_RATINGS, RADII_KM } from "../lib/filters";
+import SegmentedControl from "@/components/SegmentedControl";
 
 export default function WorkerFilterBar({ filters, onChange }) {
   const { t } = useTranslation();
@@ -69,7 +70,7 @@ export default function WorkerFilterBar({ filters, onChange }) {
           options={centers}
           {...bindFilter("siteId")}
         />
-        <ChipGroup
+        <SegmentedControl
           label={t("directory.distance")}
           options={RADII_KM.map((value) => ({
             value,

@@ -31,7 +31,7 @@ export default function WorkerSummary({ worker }) {
           )}
         </WorkerBadges>
       </Card>
-      <TileGrid minTileWidth={72}>
+      <TileGrid>
         <StatTile
           icon="wallet"
           tone="orange"

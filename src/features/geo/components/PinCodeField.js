@@ -22,7 +22,14 @@ function formatPlace({ locality, district, state }) {
  * A react-hook-form PIN code input that shows the locality and can use the phone's location.
  * `onResolved(place)` is called whenever the value, the initial one too, resolves to a place.
  */
-export default function PinCodeField({ control, name = "pinCode", label, rules, onResolved }) {
+export default function PinCodeField({
+  control,
+  name = "pinCode",
+  label,
+  rules,
+  hasLocationButton = true,
+  onResolved,
+}) {
   const { t } = useTranslation();
   const { location } = useServices();
   const { field, fieldState } = useController({ control, name, rules });
@@ -69,14 +76,16 @@ export default function PinCodeField({ control, name = "pinCode", label, rules, 
           )
         }
       />
-      <Button
-        variant="tonal"
-        size="small"
-        icon="locate"
-        label={t("profile.useMyLocation")}
-        loading={nearest.isPending}
-        onPress={() => nearest.mutate()}
-      />
+      {hasLocationButton ? (
+        <Button
+          variant="tonal"
+          size="small"
+          icon="locate"
+          label={t("profile.useMyLocation")}
+          loading={nearest.isPending}
+          onPress={() => nearest.mutate()}
+        />
+      ) : null}
       {nearest.locationErrorCode ? (
         <Notice
           tone="amber"

@@ -6,12 +6,16 @@ import { useServices } from "@/services/ServicesContext";
 
 import geoApi from "../api/geoApi";
 
-/** Finds the PIN code nearest to the phone. `locationErrorCode` is the last DeviceError's code. */
+/**
+ * `mutate(position)` finds the PIN code nearest to `position`, by default the phone's.
+ * `locationErrorCode` is the last DeviceError's code.
+ */
 export default function useNearestPinCode(onFound) {
   const { location } = useServices();
   const queryClient = useQueryClient();
   const mutation = useApiMutation({
-    mutationFn: async () => geoApi.getNearestPinCode(await location.getCurrentFix()),
+    mutationFn: async (position) =>
+      geoApi.getNearestPinCode(position ?? (await location.getCurrentFix())),
     onSuccess(place) {
       queryClient.setQueryData(["pinCodes", place.pinCode], place);
       onFound(place.pinCode);

@@ -23,6 +23,7 @@ function OpenInviteSheet({ workerId, workerName, skill, onClose }) {
   const jobId = chosenId ?? defaultJob?.id;
   const options = query.items.map((job) => ({
     value: job.id,
+    skill: job.role,
     label: getJobTitle(t, job),
     description: getJobTerms(t, job),
   }));

@@ -30,7 +30,7 @@ export default function JobSeekerCard({ seeker, action }) {
         <Notice
           tone={seeker.paysOnTime ? "green" : "grey"}
           icon={seeker.paysOnTime ? "shield-checkmark" : "time"}
-          message={t("jobs.detail.onTime", { percent: seeker.onTimePercent })}
+          message={t("directory.onTimeRecord", { percent: seeker.onTimePercent })}
         />
       )}
     </Card>

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import AppText from "@/components/AppText";
 import Card from "@/components/Card";
-import Column from "@/components/Column";
 import ListRow from "@/components/ListRow";
 import { MARK_STYLES } from "@/features/attendance";
 import { formatWeekdayDate } from "@/utils/dates";
@@ -13,16 +11,7 @@ import { openPayment } from "../lib/navigation";
 import { METHOD_ICONS } from "../lib/paymentStatus";
 import PaymentStatusBadge from "./PaymentStatusBadge";
 
-function EntryAmount({ text, color, caption }) {
-  return (
-    <Column align="flex-end">
-      <AppText variant="money" color={color}>
-        {text}
-      </AppText>
-      {caption ? <AppText variant="meta">{caption}</AppText> : null}
-    </Column>
-  );
-}
+const formatEarning = (paise) => `+${formatMoney(paise)}`;
 
 function MarkRow({ entry }) {
   const { t } = useTranslation();
@@ -32,12 +21,11 @@ function MarkRow({ entry }) {
         {...MARK_STYLES[entry.mark]}
         title={t(`attendance.mark.${entry.mark}`)}
         subtitle={formatWeekdayDate(entry.date)}
-        right={
-          <EntryAmount
-            text={`+${formatMoney(entry.amount)}`}
-            caption={describeBalance(entry.balance, t)}
-          />
-        }
+        amount={{
+          paise: entry.amount,
+          format: formatEarning,
+          caption: describeBalance(entry.balance, t),
+        }}
       />
     </Card>
   );
@@ -53,16 +41,15 @@ function PaymentRow({ entry }) {
         tone="blue"
         title={t(`payments.method.${entry.method}`)}
         subtitle={formatWeekdayDate(entry.date)}
-        right={
-          isPaid ? (
-            <EntryAmount
-              text={formatDeduction(entry.amount)}
-              color="info"
-              caption={describeBalance(entry.balance, t)}
-            />
-          ) : (
-            <EntryAmount text={formatMoney(entry.amount)} color="muted" />
-          )
+        amount={
+          isPaid
+            ? {
+                paise: entry.amount,
+                format: formatDeduction,
+                color: "info",
+                caption: describeBalance(entry.balance, t),
+              }
+            : { paise: entry.amount, color: "muted" }
         }
       />
       <PaymentStatusBadge payment={entry} />

@@ -9,6 +9,7 @@ import Screen from "@/components/Screen";
 import SkeletonList from "@/components/SkeletonList";
 
 import { useWageOverview } from "../hooks/useWages";
+import Amount from "@/components/Amount";
 
 export default function PayRunSitePicker({ onSelect }) {
   const { t } = useTranslation();
@@ -34,8 +35,10 @@ export default function PayRunSitePicker({ onSelect }) {
               icon="business"
               title={site.name}
               subtitle={t("common.workerCount", { count: site.payableCount })}
-              amount={{ paise: site.payableAmount }}
-            />
+              chevron
+            >
+              <Amount paise={site.payableAmount} inline />
+            </ListRow>
             {site.overdueCount ? (
               <Badge
                 tone="red"

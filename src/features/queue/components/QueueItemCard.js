@@ -35,19 +35,13 @@ export default function QueueItemCard({ item }) {
   }
 
   return (
-    <Card>
-      <ListRow
-        icon={icon}
-        title={title}
-        subtitle={formatDateTime(item.createdAt)}
-        right={
-          item.status === "queued" ? (
-            <IconButton icon="trash-outline" label={t("common.delete")} onPress={confirmDiscard} />
-          ) : null
-        }
-      />
-      <Row>
+    <Card gap="sm">
+      <ListRow icon={icon} title={title} subtitle={formatDateTime(item.createdAt)} />
+      <Row justify="space-between">
         <Badge label={t(`offline.status.${item.status}`)} {...STATUS_BADGES[item.status]} />
+        {item.status === "queued" ? (
+          <IconButton icon="trash-outline" label={t("common.delete")} onPress={confirmDiscard} />
+        ) : null}
       </Row>
       {item.status === "failed" ? (
         <>

@@ -12,7 +12,7 @@ export default function CareerStats({ progress }) {
   const openHistory = () => router.push("/worker/work-history");
 
   return (
-    <TileGrid minTileWidth={60}>
+    <TileGrid>
       <StatTile
         icon="calendar"
         tone="blue"

@@ -48,12 +48,14 @@ export default function EarningsCard({ months, amountDue }) {
           <Icon name="chevron-forward" color="muted" />
         </Row>
       </Touchable>
-      <EarningsChart
-        label={t("rewards.earningsByMonth")}
-        months={months}
-        selectedMonth={selected.month}
-        onSelect={setSelectedMonth}
-      />
+      {months.some(({ amount }) => amount > 0) ? (
+        <EarningsChart
+          label={t("rewards.earningsByMonth")}
+          months={months}
+          selectedMonth={selected.month}
+          onSelect={setSelectedMonth}
+        />
+      ) : null}
     </Card>
   );
 }

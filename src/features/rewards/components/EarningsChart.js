@@ -9,6 +9,7 @@ import { formatDatePattern } from "@/utils/dates";
 import { formatMoney } from "@/utils/money";
 
 const CHART_HEIGHT = 76;
+const BAR_GAP = 20;
 const EMPTY_BAR_SHARE = 0.06;
 
 export default function EarningsChart({ months, selectedMonth, onSelect, label }) {
@@ -35,9 +36,9 @@ export default function EarningsChart({ months, selectedMonth, onSelect, label }
             width={width}
             height={CHART_HEIGHT}
             maxValue={1}
-            barWidth={width / months.length - spacing.md}
+            barWidth={width / months.length - BAR_GAP}
             barBorderRadius={spacing.sm}
-            spacing={spacing.md}
+            spacing={BAR_GAP}
             initialSpacing={0}
             endSpacing={0}
             yAxisExtraHeight={0}
@@ -73,10 +74,11 @@ export default function EarningsChart({ months, selectedMonth, onSelect, label }
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: "row", marginHorizontal: -spacing.md / 2 },
+  // Six touch targets need the card's padding too.
+  columns: { flexDirection: "row", marginHorizontal: -spacing.card },
   chart: {
     ...StyleSheet.absoluteFillObject,
-    left: spacing.md / 2,
+    left: BAR_GAP / 2,
     overflow: "hidden",
     pointerEvents: "none",
   },

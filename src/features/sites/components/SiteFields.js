@@ -5,7 +5,7 @@ import { PinCodeField } from "@/features/geo";
 
 import SitePositionField from "./SitePositionField";
 
-export default function SiteFields({ control, hasMap = false }) {
+export default function SiteFields({ control, hasMap = false, onGpsFix }) {
   const { t } = useTranslation();
 
   return (
@@ -24,8 +24,8 @@ export default function SiteFields({ control, hasMap = false }) {
         placeholder={t("sites.addressPlaceholder")}
         autoComplete="street-address"
       />
-      <PinCodeField control={control} />
-      <SitePositionField control={control} hasMap={hasMap} />
+      <PinCodeField control={control} hasLocationButton={false} />
+      <SitePositionField control={control} hasMap={hasMap} onGpsFix={onGpsFix} />
     </>
   );
 }

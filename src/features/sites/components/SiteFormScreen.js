@@ -9,7 +9,7 @@ import SiteFields from "./SiteFields";
 
 export default function SiteFormScreen({ title, site, onSaved }) {
   const { t } = useTranslation();
-  const { form, submit, isPending } = useSiteForm(site);
+  const { form, submit, suggestPinCode, isPending } = useSiteForm(site);
   const allowLeave = useDiscardGuard(form.formState.isDirty);
 
   function handleSaved(savedSite) {
@@ -25,7 +25,7 @@ export default function SiteFormScreen({ title, site, onSaved }) {
         <Button label={t("sites.save")} loading={isPending} onPress={() => submit(handleSaved)} />
       }
     >
-      <SiteFields control={form.control} hasMap />
+      <SiteFields control={form.control} onGpsFix={suggestPinCode} hasMap />
     </Screen>
   );
 }

@@ -12,13 +12,16 @@ import { useServices } from "@/services/ServicesContext";
 import useCurrentPosition from "../hooks/useCurrentPosition";
 import { getConfirmedPosition } from "../lib/position";
 
-export default function SitePositionField({ control, hasMap }) {
+export default function SitePositionField({ control, hasMap, onGpsFix }) {
   const { t } = useTranslation();
   const { location } = useServices();
   const { field } = useController({ control, name: "position" });
   const pinCode = useWatch({ control, name: "pinCode" });
   const { data: place } = usePinCode(pinCode);
-  const gps = useCurrentPosition(field.onChange);
+  const gps = useCurrentPosition((fix) => {
+    field.onChange(fix);
+    onGpsFix(fix);
+  });
   const position = getConfirmedPosition({ position: field.value, pinCode });
   const mapCenter = position ?? place;
   const errorCode = gps.error?.code;
@@ -37,8 +40,8 @@ export default function SitePositionField({ control, hasMap }) {
         <Notice icon="location" message={t("sites.position.unconfirmed")} />
       )}
       <Button
-        variant="secondary"
-        icon="navigate"
+        variant="tonal"
+        icon="locate"
         label={t("sites.position.useGps")}
         loading={gps.isPending}
         onPress={() => gps.mutate()}

@@ -17,7 +17,7 @@ export default function SiteSelectField({ control, name = "siteId", label, rules
   const { field, fieldState } = useController({ control, name, rules });
   const sitesQuery = useSites();
   // The form outlives the sheet, so closing the sheet loses nothing that was typed.
-  const { form, submit, isPending } = useSiteForm();
+  const { form, submit, suggestPinCode, isPending } = useSiteForm();
   const [isCreating, setIsCreating] = useState(false);
   const sites = sitesQuery.data ?? [];
   const fieldProps = {
@@ -67,7 +67,7 @@ export default function SiteSelectField({ control, name = "siteId", label, rules
           />
         }
       >
-        <SiteFields control={form.control} />
+        <SiteFields control={form.control} onGpsFix={suggestPinCode} />
       </Sheet>
     </>
   );

@@ -9,6 +9,7 @@ import useMe from "@/hooks/useMe";
 import sitesApi from "../api/sitesApi";
 import { getConfirmedPosition } from "../lib/position";
 import { SITE_LIST_KEY } from "./useSites";
+import { useNearestPinCode } from "@/features/geo";
 
 function getSiteValues({ name, address, pinCode, lat, lng, isPositionConfirmed }) {
   return { name, address, pinCode, position: isPositionConfirmed ? { lat, lng, pinCode } : null };
@@ -23,6 +24,13 @@ export default function useSiteForm(site) {
   const form = useForm({
     defaultValues: getSiteValues(site ?? { name: "", address: "", pinCode: me.pinCode }),
   });
+
+  const nearestPinCode = useNearestPinCode((pinCode) => form.setValue("pinCode", pinCode));
+
+  /** A new site starts with the user's own PIN code. A GPS `position` replaces it, unless one was typed. */
+  function suggestPinCode(position) {
+    if (!site && !form.getFieldState("pinCode").isDirty) nearestPinCode.mutate(position);
+  }
 
   async function saveSite({ position, ...fields }) {
     const body = { ...fields, ...getConfirmedPosition({ position, pinCode: fields.pinCode }) };
@@ -45,5 +53,5 @@ export default function useSiteForm(site) {
     return form.handleSubmit((values) => mutation.mutate(values, { onSuccess }))();
   }
 
-  return { form, submit, isPending: mutation.isPending };
+  return { form, submit, suggestPinCode, isPending: mutation.isPending };
 }

@@ -7,10 +7,14 @@ import Notice from "@/components/Notice";
 import useMe from "@/hooks/useMe";
 
 import TicketFormScreen from "./TicketFormScreen";
+import { useWallet } from "@/features/rewards";
+import { formatMoney } from "@/utils/money";
+import DetailRow from "@/components/DetailRow";
 
 export default function RedeemScreen() {
   const { t } = useTranslation();
   const upiId = useMe().workerProfile?.upiId;
+  const { data: wallet } = useWallet();
 
   return (
     <TicketFormScreen
@@ -18,7 +22,16 @@ export default function RedeemScreen() {
       bodyLabel={t("support.noteLabel")}
       buildRequest={({ body }) => ({ kind: "redeem", body })}
     >
-      <Notice tone="green" icon="wallet" message={t("support.redeemMessage")} />
+      {wallet ? (
+        <Card>
+          <DetailRow
+            total
+            label={t("rewards.wallet.balance")}
+            value={formatMoney(wallet.balance)}
+          />
+        </Card>
+      ) : null}
+      <Notice tone="green" icon="gift" message={t("support.redeemMessage")} />
       <Card onPress={() => router.push("/profile")}>
         <ListRow
           icon="qr-code"

@@ -23,7 +23,9 @@ export default function TicketFormScreen({ title, topics, bodyLabel, buildReques
         <FormOptionGroup
           control={control}
           name="topic"
-          rules={{ validate: (topic, { body }) => Boolean(topic || body) || t("common.required") }}
+          rules={{
+            validate: (topic, { body }) => Boolean(topic || body) || t("common.choiceRequired"),
+          }}
           label={t("support.topicLabel")}
           options={topics.map((topic) => ({ ...topic, value: topic.label }))}
         />

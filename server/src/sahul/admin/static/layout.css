@@ -11,7 +11,7 @@
   --success: #166534;
   --danger: #b91c1c;
   --own-bubble: #0f766e;
-  --hero: linear-gradient(135deg, #bf360c, #d23c0a 55%, #f4511e);
+  --hero: linear-gradient(135deg, #b3320a, #c4380b, #d63e0b);
 }
 * {
   box-sizing: border-box;

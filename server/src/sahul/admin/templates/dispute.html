@@ -8,7 +8,7 @@
   {% endcall %}
   <dl class="card summary">
     {% call ui.fact("Worker") %}{{ ui.user_link(worker) }}<small>{{ worker.phone|phone }}</small>{% endcall %}
-    {% call ui.fact("Employer") %}{{ ui.user_link(seeker) }}<small>{{ seeker.phone|phone }}</small>{% endcall %}
+    {% call ui.fact("Builder") %}{{ ui.user_link(seeker) }}<small>{{ seeker.phone|phone }}</small>{% endcall %}
     {% call ui.fact("Earned") %}{{ booking.earned_amount|money }}<small>{{ booking.present_days }} full, {{ booking.half_days }} half at {{ booking.rate_per_day|money }}</small>{% endcall %}
     {% call ui.fact("Paid") %}{{ booking.paid_amount|money }}<small>{{ booking.pending_amount|money }} pending</small>{% endcall %}
     {% call ui.fact("Advance" if booking.advance_amount else "Amount due") %}<span class="figure">{{ (booking.advance_amount or booking.amount_due)|money }}</span>{% endcall %}

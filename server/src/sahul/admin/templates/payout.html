@@ -18,7 +18,7 @@
       <section class="card stack">
         <h2>Where the rewards came from</h2>
         <table>
-          <thead><tr><th>Entry</th><th>Employer</th><th>Work</th><th>Paid by</th><th class="number">Amount</th></tr></thead>
+          <thead><tr><th>Entry</th><th>Builder</th><th>Work</th><th>Paid by</th><th class="number">Amount</th></tr></thead>
           <tbody>
             {% for reward in rewards.items %}
               {% set source = reward.source %}
