@@ -1,6 +1,6 @@
 """Keeps the totals on a booking equal to its attendance and payment rows."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import func, select, tuple_, update
@@ -9,6 +9,7 @@ from sahul.attendance.models import Attendance, Mark
 from sahul.bookings.models import Booking
 from sahul.core.context import Context
 from sahul.core.id_arrays import match_any_id
+from sahul.core.row_arrays import unnest_rows
 from sahul.payments.models import Payment, PaymentStatus
 
 _DAY_COUNTS = select(
@@ -39,3 +40,16 @@ async def recalculate_totals(context: Context, booking_ids: Collection[UUID]) ->
         .execution_options(populate_existing=True, synchronize_session=False)
     )
     return (await context.session.scalars(statement)).all()
+
+
+async def add_pending_amounts(context: Context, amounts: Mapping[UUID, int]) -> None:
+    """Count new pending payments, whose `amounts` are keyed by the id of a locked booking."""
+    rows = unnest_rows(
+        Booking, [{"id": id_, "pending_amount": amount} for id_, amount in amounts.items()]
+    )
+    await context.session.execute(
+        update(Booking)
+        .where(Booking.id == rows.c.id)
+        .values(pending_amount=Booking.pending_amount + rows.c.pending_amount)
+        .execution_options(synchronize_session=False)
+    )

@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from sahul.adapters.payment_service import Payee, PaymentServiceError, ProviderPayment
 from sahul.bookings.access import lock_booking, lock_bookings
+from sahul.bookings.ledger import add_pending_amounts
 from sahul.bookings.models import Booking
 from sahul.bookings.settlement import settle_bookings
 from sahul.core.context import Context
@@ -52,7 +53,10 @@ def _build_columns(
 
 async def _announce_records(context: Context, payments: Sequence[Payment]) -> None:
     """Count new cash or UPI `payments` as pending, and ask their workers to confirm them."""
-    await settle_bookings(context, [payment.booking_id for payment in payments])
+    # A pending amount affects no reward and no punctuality, so the bookings need no settlement.
+    await add_pending_amounts(context, {payment.booking_id: payment.amount for payment in payments})
+    user_ids = [id_ for payment in payments for id_ in (payment.worker_id, payment.seeker_id)]
+    context.publish_change(user_ids, "bookings", "payments", "dashboard")
     await store_alerts(
         context, [build_worker_alert(payment, "payment_recorded") for payment in payments]
     )
