@@ -72,7 +72,7 @@ test("a part payment in cash counts once the worker confirms it", async ({ backe
   await getButton(page, "I gave ₹1,000 in cash").click();
   await expect(findText(page, "Not confirmed yet")).toBeVisible();
 
-  const workerPage = await openApp("/earnings", { user: worker });
+  const workerPage = await openApp("/worker/home", { user: worker });
   await expect(findText(workerPage, "Did you get ₹1,000 from Patil Builders?")).toBeVisible();
   await expectAccessible(workerPage);
   await getButton(workerPage, "Yes, I got it").click();

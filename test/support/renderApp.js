@@ -24,6 +24,7 @@ const HOME_FIELDS = [
   ["unreadCounts", "GET /notifications/counts", { notifications: 0, messages: 0 }],
   ["schedule", "GET /me/schedule", { bookings: [], todayAttendance: null }],
   ["pendingRatings", "GET /ratings/pending", { items: [], totalCount: 0, nextCursor: null }],
+  ["pendingPayments", "GET /payments", { items: [], nextCursor: null }],
 ];
 
 /** Combines the responses of the other routes, as the server does. */

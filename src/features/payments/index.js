@@ -12,7 +12,7 @@ export { default as PaySheet } from "./components/PaySheet";
 export { default as WageList } from "./components/WageList";
 export { default as WagesDueCard } from "./components/WagesDueCard";
 export { default as WageTabs } from "./components/WageTabs";
-export { usePayment } from "./hooks/usePayments";
+export { PENDING_PAYMENTS_KEY, usePayment } from "./hooks/usePayments";
 export { useBookingWages, useEarnings, useLedger, useWageOverview } from "./hooks/useWages";
 export { describeWork, explainPayment, getCounterpartName } from "./lib/descriptions";
 export { openPaymentHelp } from "./lib/navigation";

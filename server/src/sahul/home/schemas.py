@@ -1,6 +1,7 @@
 from sahul.attendance.schemas import ScheduleResponse
-from sahul.core.schemas import Schema
+from sahul.core.schemas import Page, Schema
 from sahul.notifications.schemas import UnreadCounts
+from sahul.payments.schemas import PaymentResponse
 from sahul.ratings.schemas import PendingRatingPage
 from sahul.users.schemas import UserResponse
 
@@ -12,3 +13,4 @@ class HomeResponse(Schema):
     unread_counts: UnreadCounts
     schedule: ScheduleResponse
     pending_ratings: PendingRatingPage
+    pending_payments: Page[PaymentResponse]

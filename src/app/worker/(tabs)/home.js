@@ -16,8 +16,9 @@ import { VerificationBanner } from "@/features/profile";
 import { RatingPrompt } from "@/features/ratings";
 import useMe from "@/hooks/useMe";
 import useIsCompactHeader from "@/components/useIsCompactHeader";
+import { PaymentConfirmationPrompt } from "@/features/payments";
 
-const HOME_TOPICS = ["me", "jobs", "bookings", "notifications", "ratings"];
+const HOME_TOPICS = ["me", "jobs", "bookings", "notifications", "payments", "ratings"];
 
 export default function WorkerHomeScreen() {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export default function WorkerHomeScreen() {
           <>
             <VerificationBanner />
             <TodayCard />
+            <PaymentConfirmationPrompt />
             <UpcomingBookings />
             <RatingPrompt />
             <PushPermissionPrompt />

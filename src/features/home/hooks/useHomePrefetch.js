@@ -8,6 +8,7 @@ import { NEXT_PENDING_RATING_KEY } from "@/features/ratings";
 import useSession from "@/hooks/useSession";
 
 import homeApi from "../api/homeApi";
+import { PENDING_PAYMENTS_KEY } from "@/features/payments";
 
 function prefetchHome(userId) {
   let request = null;
@@ -22,6 +23,7 @@ function prefetchHome(userId) {
     { queryKey: SCHEDULE_KEY, queryFn: selectField("schedule") },
     { queryKey: UNREAD_COUNTS_KEY, queryFn: selectField("unreadCounts") },
     { queryKey: NEXT_PENDING_RATING_KEY, queryFn: selectField("pendingRatings") },
+    { queryKey: PENDING_PAYMENTS_KEY, queryFn: selectField("pendingPayments") },
   ].forEach((options) => queryClient.prefetchQuery(options));
 }
 

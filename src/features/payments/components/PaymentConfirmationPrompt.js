@@ -1,9 +1,8 @@
-import { usePayments } from "../hooks/usePayments";
+import { useUnconfirmedPayment } from "../hooks/usePayments";
 import ConfirmationCard from "./ConfirmationCard";
 
 /** Asks the worker about the latest cash or UPI record; renders nothing when none waits. */
 export default function PaymentConfirmationPrompt() {
-  const { items } = usePayments("pending");
-  const payment = items.find(({ actions }) => actions.includes("confirm"));
+  const payment = useUnconfirmedPayment();
   return payment ? <ConfirmationCard key={payment.id} payment={payment} /> : null;
 }

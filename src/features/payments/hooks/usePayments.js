@@ -19,6 +19,17 @@ export function usePayments(group, siteId) {
   });
 }
 
+export const PENDING_PAYMENTS_KEY = ["payments", "pending"];
+
+/** Returns the latest cash or UPI record that the worker has to confirm, if there is one. */
+export function useUnconfirmedPayment() {
+  const { data } = useQuery({
+    queryKey: PENDING_PAYMENTS_KEY,
+    queryFn: () => paymentsApi.listPayments({ group: "pending" }),
+  });
+  return data?.items.find(({ actions }) => actions.includes("confirm"));
+}
+
 /** Polls an open checkout, since the socket may be down while the payer is in the browser. */
 export function usePayment(id) {
   const query = useQuery({
