@@ -15,5 +15,5 @@ export default function PersonRow({ name, verified = false, avatarSize, ...rowPr
 }
 
 const styles = StyleSheet.create({
-  verifiedMark: { position: "absolute", right: -4, bottom: -2 },
+  verifiedMark: { position: "absolute", right: -4, bottom: -3 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, radius, shadows, sizes, spacing } from "@/assets/theme";
 
-import AppText, { LARGE_TEXT_MAX_SCALE } from "./AppText";
+import AppText from "./AppText";
 import FieldFrame from "./FieldFrame";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
@@ -33,13 +33,7 @@ export default function SegmentedControl({
             >
               <View style={[styles.segment, isSelected && styles.selected]}>
                 {option.icon ? <Icon name={option.icon} size={17} color={color} /> : null}
-                <AppText
-                  variant="label"
-                  color={color}
-                  align="center"
-                  maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
-                  style={styles.label}
-                >
+                <AppText variant="label" color={color} align="center" style={styles.label}>
                   {option.count ? `${option.label} ${option.count}` : option.label}
                 </AppText>
               </View>

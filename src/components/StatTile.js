@@ -6,6 +6,8 @@ import AppText from "./AppText";
 import Card from "./Card";
 import Column from "./Column";
 import IconTile from "./IconTile";
+import { useContext } from "react";
+import { FullWidthTileContext } from "./contexts";
 
 export default function StatTile({
   icon,
@@ -16,14 +18,22 @@ export default function StatTile({
   onPress,
   style,
 }) {
+  const isFullWidth = useContext(FullWidthTileContext);
+  const align = isFullWidth ? "left" : "center";
+
   return (
-    <Card gap="xs" onPress={onPress} accessible style={[styles.tile, style]}>
+    <Card
+      gap={isFullWidth ? "md" : "xs"}
+      onPress={onPress}
+      accessible
+      style={[styles.tile, isFullWidth && styles.fullWidthTile, style]}
+    >
       {icon ? <IconTile icon={icon} tone={tone} size={36} /> : null}
       <Column style={styles.text}>
-        <AppText variant={valueVariant} align="center">
+        <AppText variant={valueVariant} align={align}>
           {value}
         </AppText>
-        <AppText variant="meta" align="center">
+        <AppText variant="meta" align={align}>
           {label}
         </AppText>
       </Column>
@@ -38,5 +48,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
-  text: { alignSelf: "stretch" },
+  fullWidthTile: { flexDirection: "row", justifyContent: "center" },
+  text: { alignSelf: "stretch", flexShrink: 1 },
 });

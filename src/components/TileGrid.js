@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from "react-native";
 import { spacing } from "@/assets/theme";
 
 import useTextScale from "./useTextScale";
+import { FullWidthTileContext } from "./contexts";
 
 /**
  * Lays out equal tiles in `columns` columns, or in two when a tile would be narrower than
@@ -25,6 +26,7 @@ export default function TileGrid({
   const columnCount = tileWidth >= requiredWidth ? columns : Math.min(columns, 2);
   // Just over 1 / (columnCount + 1) of a row, so that exactly `columnCount` tiles fit and then grow.
   const flexBasis = `${100 / (columnCount + 1) + 0.1}%`;
+  const tiles = Children.toArray(children);
 
   return (
     <View
@@ -32,9 +34,11 @@ export default function TileGrid({
       style={[styles.grid, { gap: spacing[gap] }, style]}
       {...viewProps}
     >
-      {Children.toArray(children).map((child) => (
+      {tiles.map((child, index) => (
         <View key={child.key} style={[styles.cell, { flexBasis }]}>
-          {child}
+          <FullWidthTileContext value={index === tiles.length - 1 && index % columnCount === 0}>
+            {child}
+          </FullWidthTileContext>
         </View>
       ))}
     </View>

@@ -9,7 +9,7 @@ export default function VerifiedMark({ style }) {
   const { t } = useTranslation();
   return (
     <View accessible role="img" aria-label={t("common.verified")} style={[styles.mark, style]}>
-      <Icon name="checkmark-circle" size={20} color={tones.green.solid} />
+      <Icon name="checkmark-circle" size={17} color={tones.green.solid} />
     </View>
   );
 }

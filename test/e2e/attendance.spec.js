@@ -123,7 +123,7 @@ test("a worker checks in with one tap, sees the builder's correction and can dis
   await workerPage.getByRole("button", { name: "Done" }).click();
 
   const seekerPage = await openApp("/seeker/attendance", { user: seeker });
-  await expect(seekerPage.getByText(/Checked in 9:\d\d am · 0 m/)).toBeVisible();
+  await expect(seekerPage.getByText(/Checked in 9:\d\d\sam · 0\sm/)).toBeVisible();
   await getMarkButton(seekerPage, "Meena Devi", "Half").click();
   await expect.poll(() => listStoredMarks(seeker)).toEqual(["half"]);
 

@@ -113,7 +113,7 @@ export default [
     options: AT_SITE,
     steps: pressButtonsOffline("attendance.checkIn.action"),
   },
-  { name: "home-present", login: createLogin("worker", createCashRecord), route: "/worker/home" },
+  { name: "home-payment", login: createLogin("worker", createCashRecord), route: "/worker/home" },
   {
     name: "pay-run-confirm",
     login: createLogin("seeker", createWorkedDay),
@@ -124,7 +124,7 @@ export default [
     name: "pay-run-recorded",
     login: createLogin("seeker", createWorkedDay),
     route: getPayRunRoute,
-    steps: pressButtons("payments.run.record", "payments.run.record"),
+    steps: pressButtons("payments.run.record", "common.confirm"),
   },
   {
     name: "payment-deny",
@@ -142,7 +142,7 @@ export default [
     name: "nothing-saved",
     login: createLogin("worker", createOpenJob),
     route: "/settings",
-    steps: pressButtonsOffline("settings.wallet"),
+    steps: pressButtonsOffline("rewards.wallet.title"),
   },
   {
     name: "discard",

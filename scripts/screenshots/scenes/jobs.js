@@ -145,6 +145,6 @@ export default [
     name: "invite",
     login: asSeeker,
     route: ({ data }) => `/workers/${data.applicant.id}`,
-    steps: pressControl("button", (t) => t("directory.invite")),
+    steps: pressControl("button", (t) => t("jobs.invite.title")),
   },
 ];

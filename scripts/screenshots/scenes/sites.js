@@ -4,7 +4,7 @@ export const isSeeded = false;
 
 const STATES = ["loading", "error", "offline"];
 const CREW = [
-  { name: "Suresh Yadav", skill: "karigar", dailyRate: 95_000, experienceYears: 9 },
+  { name: "Suresh Yadav", skill: "karigar", dailyRate: 95_000, experienceYears: 22 },
   { name: "Imran Ansari", skill: "karigar", dailyRate: 85_000, pinCode: "411014" },
   { name: "Meena Devi", pinCode: "411002" },
   { name: "Venkatanarasimha Rajuvaripeta Subramanian", pinCode: "411004" },

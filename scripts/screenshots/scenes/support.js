@@ -70,7 +70,7 @@ export default [
       await page.getByRole("button", { name: t("common.send") }).click();
     },
   },
-  { name: "redeem-form", login, route: "/support/new?kind=redeem" },
+  { name: "redeem-form", login: "worker", route: "/support/new?kind=redeem" },
   { name: "question", login, route: ({ data }) => `/support/${data.question.id}` },
   { name: "dispute", login, route: ({ data }) => `/support/${data.dispute.id}`, states: STATES },
 ];

@@ -35,7 +35,7 @@ export default function SettingsScreen() {
       </ListGroup>
       <ListGroup>
         {role === "worker" ? (
-          <LinkRow icon="gift" tone="green" title={t("settings.wallet")} path="/wallet" />
+          <LinkRow icon="gift" tone="green" title={t("rewards.wallet.title")} path="/wallet" />
         ) : null}
         <LinkRow icon="flash" tone="amber" title={t("settings.store")} path="/store" />
       </ListGroup>

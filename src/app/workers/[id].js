@@ -30,7 +30,7 @@ export default function WorkerProfileScreen() {
       footer={
         worker?.canInvite && (
           <Button
-            label={t("directory.invite")}
+            label={t("jobs.invite.title")}
             icon="paper-plane"
             onPress={() => setIsInviting(true)}
           />

@@ -55,7 +55,7 @@ test("channels are named in the user's language", async () => {
   const { services } = await renderApp(SETTINGS_PATH, { user, language: "hi" });
 
   expect(services.push.configureChannels).toHaveBeenLastCalledWith(
-    expect.objectContaining({ payments: "पेमेंट" }),
+    expect.objectContaining({ payments: "भुगतान" }),
   );
 });
 
@@ -91,6 +91,19 @@ test("a live alert is announced and opens its screen", async () => {
   await pressButton("Open");
 
   expect(getPathname()).toBe("/queue");
+});
+
+test("a live alert of a receipt is not announced over its own payment", async () => {
+  await renderApp("/payments/p1", {
+    user,
+    routes: { "GET /payments/p1": () => new Promise(() => {}) },
+  });
+  const server = getSocketServer();
+  await server.accept();
+
+  await server.emit("notification:new", { ...ALERT, link: "/receipts/p1" });
+
+  expect(screen.queryByText(/You were paid/)).toBeNull();
 });
 
 test("a live alert of a muted category is not announced", async () => {

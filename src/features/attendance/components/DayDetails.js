@@ -17,7 +17,7 @@ import MarkButtons from "./MarkButtons";
 
 function ChangeRow({ change }) {
   const { t } = useTranslation();
-  const author = change.source === "agent" ? t("attendance.supportAuthor") : change.authorName;
+  const author = change.source === "agent" ? t("support.agent") : change.authorName;
 
   return (
     <Row gap="md">

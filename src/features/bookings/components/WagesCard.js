@@ -45,7 +45,7 @@ export default function WagesCard({ booking, isSeeker }) {
         <DetailRow label={t("bookings.earned")} value={formatMoney(booking.earnedAmount)} />
         <DetailRow label={t("bookings.paid")} value={formatMoney(booking.paidAmount)} />
         {pendingAmount > 0 ? (
-          <DetailRow label={t("bookings.pending")} value={formatMoney(pendingAmount)} />
+          <DetailRow label={t("payments.status.unconfirmed")} value={formatMoney(pendingAmount)} />
         ) : null}
         <Divider />
         {advanceAmount > 0 ? (

@@ -22,7 +22,7 @@ export default function SeekerSummary({ seeker }) {
       <Notice
         tone={seeker.paysOnTime ? "green" : "grey"}
         icon={seeker.paysOnTime ? "shield-checkmark" : "wallet"}
-        title={seeker.paysOnTime ? t("directory.paysOnTime") : undefined}
+        title={seeker.paysOnTime ? t("jobs.paysOnTime") : undefined}
         message={
           seeker.onTimePercent === null
             ? t("directory.noPaymentRecord")

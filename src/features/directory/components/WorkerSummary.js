@@ -31,7 +31,7 @@ export default function WorkerSummary({ worker }) {
           )}
         </WorkerBadges>
       </Card>
-      <TileGrid>
+      <TileGrid minTileWidth={72}>
         <StatTile
           icon="wallet"
           tone="orange"

@@ -51,7 +51,7 @@ export default function JobOverview({ job }) {
           <JobBadges job={job} />
         </Row>
       </Card>
-      <TileGrid columns={isOwn ? 2 : 3}>
+      <TileGrid columns={isOwn ? 2 : 3} minTileWidth={84}>
         {isOwn ? null : (
           <StatTile
             valueVariant="cardTitle"

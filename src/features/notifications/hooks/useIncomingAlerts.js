@@ -14,6 +14,8 @@ import openLink from "../lib/openLink";
 function isAlreadyVisible({ category, link }, pathname) {
   return (
     pathname === link?.split("?")[0] ||
+    // The screen of a payment announces its receipt itself.
+    pathname.replace("/payments/", "/receipts/") === link ||
     pathname === "/notifications" ||
     (category === "chat" && pathname.endsWith("/chat"))
   );

@@ -19,9 +19,9 @@ const LEVEL_ICONS = { worker: "hammer", supervisor: "ribbon", manager: "people",
 
 /** Each requirement has what it asks for, whether it is met, and where the worker stands. */
 function listRequirements(t, step, progress) {
-  const rating = progress.ratingCount
-    ? formatRating(progress.mRating, step.minRating)
-    : t("common.new");
+  const ratingShortfall = progress.ratingCount
+    ? t("rewards.ladder.ratingNow", { rating: formatRating(progress.mRating, step.minRating) })
+    : undefined;
   const requirements = [
     {
       label: t("rewards.ladder.days", { days: formatNumber(step.minDays) }),
@@ -31,7 +31,7 @@ function listRequirements(t, step, progress) {
     {
       label: t("rewards.ladder.rating", { rating: step.minRating }),
       isMet: step.isRatingMet,
-      shortfall: t("rewards.ladder.ratingNow", { rating }),
+      shortfall: ratingShortfall,
     },
   ];
   const teamLed = { label: t("rewards.achievementGoal.team_lead"), isMet: progress.hasLedTeam };

@@ -17,7 +17,7 @@ export default function CareerStats({ progress }) {
         icon="calendar"
         tone="blue"
         value={formatNumber(progress.completedDays)}
-        label={t("rewards.stats.days")}
+        label={t("directory.daysWorked")}
         onPress={openHistory}
       />
       <StatTile
