@@ -61,9 +61,10 @@ export default function EarningsChart({ months, selectedMonth, onSelect, label }
           style={styles.column}
         >
           <AppText
-            variant={month === selectedMonth ? "badge" : "caption"}
+            variant="caption"
+            color={month === selectedMonth ? "primaryText" : "muted"}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
+            maxFontSizeMultiplier={1}
           >
             {formatDatePattern(month, "MMM")}
           </AppText>
