@@ -4,10 +4,12 @@ import Column from "./Column";
 import Skeleton from "./Skeleton";
 import SkeletonGroup from "./SkeletonGroup";
 
-export default function SkeletonForm({ fieldCount = 5 }) {
+const FIELD_COUNT = 5;
+
+export default function SkeletonForm() {
   return (
     <SkeletonGroup>
-      {Array.from({ length: fieldCount }, (_, index) => (
+      {Array.from({ length: FIELD_COUNT }, (_, index) => (
         <Column key={index} gap="sm">
           <Skeleton width="35%" />
           <Skeleton height={sizes.control} radius={radius.field} />

@@ -20,6 +20,11 @@ export function formatMoney(paise) {
   return `${paise < 0 ? "−" : ""}₹${formatRupees(paise)}`;
 }
 
+/** "+₹950" or "−₹200" */
+export function formatSignedMoney(paise) {
+  return `${paise < 0 ? "−" : "+"}${formatMoney(Math.abs(paise))}`;
+}
+
 /**
  * Parses an amount as people type it ("₹1,200", "Rs. 800/-", "९५०", "377.50") into integer paise.
  * Returns null when `text` is not an amount.

@@ -1,4 +1,6 @@
-// The functions of this file run in the page, so each is self-contained.
+// `findTextDefects` and `findSmallTargets` run in the page, so each is self-contained.
+
+const MIN_TARGET_SIZE = 48;
 
 /** Returns the words that wrap in their middle, are cut by an ellipsis, or leave their container. */
 function findTextDefects() {
@@ -66,6 +68,6 @@ function findSmallTargets(minSize) {
 export async function findLayoutDefects(page) {
   return [
     ...(await page.evaluate(findTextDefects)),
-    ...(await page.evaluate(findSmallTargets, 48)),
+    ...(await page.evaluate(findSmallTargets, MIN_TARGET_SIZE)),
   ];
 }

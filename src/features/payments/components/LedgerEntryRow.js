@@ -4,14 +4,12 @@ import Card from "@/components/Card";
 import ListRow from "@/components/ListRow";
 import { MARK_STYLES } from "@/features/attendance";
 import { formatWeekdayDate } from "@/utils/dates";
-import { formatMoney } from "@/utils/money";
+import { formatSignedMoney } from "@/utils/money";
 
 import { describeBalance, formatDeduction } from "../lib/descriptions";
 import { openPayment } from "../lib/navigation";
 import { METHOD_ICONS } from "../lib/paymentStatus";
 import PaymentStatusBadge from "./PaymentStatusBadge";
-
-const formatEarning = (paise) => `+${formatMoney(paise)}`;
 
 function MarkRow({ entry }) {
   const { t } = useTranslation();
@@ -23,7 +21,7 @@ function MarkRow({ entry }) {
         subtitle={formatWeekdayDate(entry.date)}
         amount={{
           paise: entry.amount,
-          format: formatEarning,
+          format: formatSignedMoney,
           caption: describeBalance(entry.balance, t),
         }}
       />
